@@ -1,0 +1,21 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html, body, #root { height: 100%; overflow: clip; }
+      #root { display: flex; }
+      input:focus, textarea:focus { outline: none; }
+      @media (prefers-reduced-motion: reduce) {
+        * { animation: none !important; transition: none !important; }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>All One Note needs JavaScript.</noscript>
+    <div id="root" role="main"></div>
+  </body>
+</html>

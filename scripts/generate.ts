@@ -1,0 +1,3 @@
+import { generateAssets } from './lib/generated';
+
+generateAssets();

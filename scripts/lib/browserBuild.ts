@@ -1,0 +1,25 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { generateAssets } from './generated';
+import { runCommand } from './shell';
+
+export const BROWSER_BUILD = 'dist/web';
+
+const STAMP = join(BROWSER_BUILD, '.sources');
+const SOURCES = ['src', 'public', 'assets', 'App.tsx', 'index.ts', 'app.json', 'metro.config.js', 'package-lock.json'];
+
+function filesUnder(path: string): string[] {
+  return statSync(path).isFile() ? [path] : readdirSync(path).flatMap((name) => filesUnder(join(path, name)));
+}
+
+/** Builds the browser version for production, unless the last build came from the same sources. */
+export function buildForBrowser(): void {
+  generateAssets();
+  const hash = createHash('sha256');
+  for (const file of SOURCES.flatMap(filesUnder)) hash.update(file).update(readFileSync(file));
+  const digest = hash.digest('hex');
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === digest) return;
+  runCommand(`npx expo export --platform web --output-dir ${BROWSER_BUILD}`);
+  writeFileSync(STAMP, digest);
+}

@@ -1,0 +1,13 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { OpenConnection } from './contract';
+
+export const openConnection: OpenConnection = async (name) => {
+  // By default expo-sqlite frees FTS5's own statements on close, and FTS5 then frees them again.
+  const sqlite = await openDatabaseAsync(name, { finalizeUnusedStatementsBeforeClosing: false });
+  return {
+    all: (statement, params = []) => sqlite.getAllAsync(statement, [...params]),
+    run: async (statement, params = []) => (await sqlite.runAsync(statement, [...params])).changes,
+    exec: (script) => sqlite.execAsync(script),
+    close: () => sqlite.closeAsync(),
+  };
+};

@@ -1,0 +1,40 @@
+import loadSqlite, { type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import { expose, proxy, type ProxyMarked } from 'comlink';
+import type { Connection, SqlValue } from './contract';
+
+/** Long enough for a page that is reloading to let go. */
+const LOCK_WAIT_MS = 2000;
+
+// When sqlite-wasm cannot open its pool of files, for any reason, it deletes them. Nothing else here deletes any.
+FileSystemDirectoryHandle.prototype.removeEntry = async () => undefined;
+
+const sqlite = loadSqlite();
+let pool: SAHPoolUtil | undefined;
+
+/** Whether this tab got the storage, which it then holds until it closes. */
+function claimStorage(): Promise<boolean> {
+  return new Promise((resolve) => {
+    const hold = (): Promise<never> => new Promise(() => resolve(true));
+    navigator.locks.request('notebook', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, hold).catch(() => resolve(false));
+  });
+}
+
+async function open(name: string): Promise<Connection & ProxyMarked> {
+  pool ??= await (await sqlite).installOpfsSAHPoolVfs({ initialCapacity: 12 });
+  const db = new pool.OpfsSAHPoolDb(`/${name}`);
+  // The pool has no shared memory, without which WAL needs an exclusive lock.
+  db.exec('PRAGMA locking_mode = EXCLUSIVE');
+  const bound = (params: readonly SqlValue[] = []): SqlValue[] | undefined =>
+    params.length > 0 ? [...params] : undefined;
+  return proxy<Connection>({
+    all: async <Row>(sql: string, params?: readonly SqlValue[]) => db.selectObjects(sql, bound(params)) as Row[],
+    run: async (sql, params) => db.exec({ sql, bind: bound(params) }).changes(),
+    exec: async (script) => void db.exec(script),
+    close: async () => db.close(),
+  });
+}
+
+const sqliteWorker = { claimStorage, open };
+export type SqliteWorker = typeof sqliteWorker;
+
+expose(sqliteWorker);

@@ -1,0 +1,11 @@
+import { AppState, Platform } from 'react-native';
+import type { WatchAppExit } from './contract';
+
+export const watchAppExit: WatchAppExit = (save) => {
+  const subscriptions = [
+    AppState.addEventListener('change', (state) => state !== 'active' && save()),
+    // Android's Recents view can swipe away an app that is still "active".
+    ...(Platform.OS === 'android' ? [AppState.addEventListener('blur', save)] : []),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+};
