@@ -2,6 +2,8 @@ import type { Category, Instant } from '../model/entities';
 import { LIMITS } from '../model/limits';
 import { uniqueName } from '../model/names';
 import type { Database, Sql } from './driver/contract';
+import { mendIndex } from './search/rebuild';
+import { indexLater } from './search/upkeep';
 import { upsertRow } from './upsert';
 
 export async function listCategories(sql: Sql): Promise<Category[]> {
@@ -10,7 +12,11 @@ export async function listCategories(sql: Sql): Promise<Category[]> {
 }
 
 /** Creates a category, or renames the one with that id. */
-export function writeCategory(db: Database, category: Pick<Category, 'id' | 'name'>, now: Instant): Promise<void> {
+export function writeCategory(
+  db: Database,
+  category: Pick<Category, 'id' | 'name'>,
+  now: Instant,
+): Promise<void> {
   return db.transaction(async (tx) => {
     const others = (await listCategories(tx)).filter(({ id }) => id !== category.id);
     const name = uniqueName(category.name, LIMITS.categoryNameCharacters, others);
@@ -19,5 +25,9 @@ export function writeCategory(db: Database, category: Pick<Category, 'id' | 'nam
 }
 
 export async function removeCategory(db: Database, id: string): Promise<void> {
-  await db.run('DELETE FROM categories WHERE id = ?', [id]);
+  await db.transaction(async (tx) => {
+    await indexLater(tx, 'SELECT noteId FROM noteCategories WHERE categoryId = ?', [id]);
+    await tx.run('DELETE FROM categories WHERE id = ?', [id]);
+  });
+  await mendIndex(db);
 }

@@ -2,13 +2,19 @@ import type { Folder, Instant } from '../model/entities';
 import { LIMITS } from '../model/limits';
 import { uniqueName } from '../model/names';
 import type { Database, Sql } from './driver/contract';
+import { mendIndex } from './search/rebuild';
+import { indexLater } from './search/upkeep';
 
 export function listFolders(sql: Sql): Promise<Folder[]> {
   return sql.all('SELECT * FROM folders ORDER BY sortIndex, createdAt');
 }
 
 /** Creates a folder at the end of the list, or renames and recolours the one with that id. */
-export function writeFolder(db: Database, folder: Pick<Folder, 'id' | 'name' | 'color'>, now: Instant): Promise<void> {
+export function writeFolder(
+  db: Database,
+  folder: Pick<Folder, 'id' | 'name' | 'color'>,
+  now: Instant,
+): Promise<void> {
   return db.transaction(async (tx) => {
     const others = (await listFolders(tx)).filter(({ id }) => id !== folder.id);
     await tx.run(
@@ -21,9 +27,11 @@ export function writeFolder(db: Database, folder: Pick<Folder, 'id' | 'name' | '
 }
 
 /** Its notes become Unfiled, and it stops being the default folder. */
-export function removeFolder(db: Database, id: string): Promise<void> {
-  return db.transaction(async (tx) => {
+export async function removeFolder(db: Database, id: string): Promise<void> {
+  await db.transaction(async (tx) => {
+    await indexLater(tx, 'SELECT id FROM notes WHERE folderId = ?', [id]);
     await tx.run('DELETE FROM folders WHERE id = ?', [id]);
     await tx.run("DELETE FROM settings WHERE name = 'defaultFolderId' AND json = ?", [JSON.stringify(id)]);
   });
+  await mendIndex(db);
 }

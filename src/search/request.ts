@@ -8,6 +8,7 @@ export interface SearchFilters {
   /** `null` is Unfiled. */
   folderId?: string | null;
   categoryId?: string;
+  /** `false` does not filter either. */
   hasMedia?: boolean;
   /** On the note's day, inclusive. */
   from?: Day;
@@ -20,8 +21,12 @@ export interface SearchRequest extends SearchFilters {
 
 export interface SearchHit {
   id: string;
+  /** The shown title, without its start when that would push the best mark off a card's one line. */
   title: string;
   titleMarks: Span[];
+  /** The shown title, uncut, for screen readers and the shell. */
+  fullTitle: string;
+  fullTitleMarks: Span[];
   snippet: string;
   snippetMarks: Span[];
   folderId: string | null;

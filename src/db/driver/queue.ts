@@ -1,26 +1,36 @@
+import { oneAtATime } from '../../model/oneAtATime';
 import type { Connection, Database, Sql } from './contract';
 
-async function transact<Result>(connection: Sql, work: (tx: Sql) => Promise<Result>): Promise<Result> {
+type Work<Result> = (tx: Sql) => Promise<Result>;
+
+/** A failure with a way around it. Its transaction is rolled back and run once more, after `remedy`. */
+export class Setback extends Error {
+  constructor(
+    cause: unknown,
+    readonly remedy: Work<void>,
+  ) {
+    super(String(cause), { cause });
+  }
+}
+
+async function transact<Result>(connection: Sql, work: Work<Result>, remedy?: Work<void>): Promise<Result> {
   await connection.exec('BEGIN IMMEDIATE');
   try {
+    await remedy?.(connection);
     const result = await work(connection);
     await connection.exec('COMMIT');
     return result;
   } catch (error) {
     // After a full disk SQLite has already rolled back, and refuses to do it again.
     await connection.exec('ROLLBACK').catch(() => undefined);
+    if (error instanceof Setback && !remedy) return transact(connection, work, error.remedy);
     throw error;
   }
 }
 
 /** Puts a connection behind one queue, so that no stray query joins a transaction or its rollback. */
 export function queued(connection: Connection): Database {
-  let last: Promise<unknown> = Promise.resolve();
-  const inTurn = <Result>(job: () => Promise<Result>): Promise<Result> => {
-    const result = last.then(job);
-    last = result.catch(() => undefined);
-    return result;
-  };
+  const inTurn = oneAtATime();
   return {
     all: (statement, params) => inTurn(() => connection.all(statement, params)),
     run: (statement, params) => inTurn(() => connection.run(statement, params)),

@@ -123,4 +123,8 @@ CREATE TABLE settings (
   name TEXT PRIMARY KEY NOT NULL,
   json TEXT NOT NULL
 ) WITHOUT ROWID;
+
+-- The search index is derived from the notes and makes its own tables. 0 means that there is no usable one.
+CREATE TABLE indexFormat (version INTEGER NOT NULL);
+INSERT INTO indexFormat VALUES (0);
 `;
