@@ -1,0 +1,80 @@
+// Searches a backup's data.json from a shell: one request a line in, one line of JSON out. See docs/search.md.
+import { once } from 'node:events';
+import { resolve } from 'node:path';
+import { createInterface } from 'node:readline';
+import { z } from 'zod';
+import type { Sql } from '../src/db/driver/contract';
+import { findNotes, type SearchCursor } from '../src/db/search/findNotes';
+import type { SearchHit } from '../src/search/request';
+import { checked } from '../src/services/backup/load';
+import { notebookFrom, readJson } from './lib/scratchNotebook';
+
+const optional = <Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> =>
+  schema.nullish().transform((value) => value ?? undefined);
+
+const day = z.iso.date('Expected a day such as 2026-03-31');
+
+const REQUEST = z.strictObject({
+  text: z.string(),
+  folderId: z.string().nullish(),
+  categoryId: optional(z.string()),
+  hasMedia: optional(z.boolean()),
+  from: optional(day),
+  to: optional(day),
+  pages: optional(z.int().positive()),
+});
+
+/** Any other line is text to search for, even one that starts with a brace. */
+const JSON_REQUEST = /^\s*\{\s*"\w+"\s*:/;
+
+type Result = Pick<SearchHit, 'id' | 'title' | 'titleMarks' | 'snippet' | 'snippetMarks'>;
+
+/** A shell has room for the whole title. */
+function resultOf({ id, fullTitle, fullTitleMarks, snippet, snippetMarks }: SearchHit): Result {
+  return { id, title: fullTitle, titleMarks: fullTitleMarks, snippet, snippetMarks };
+}
+
+const messageOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));
+
+async function answer(sql: Sql, line: string): Promise<{ results: Result[] }> {
+  const { pages = 1, ...request } = checked(
+    REQUEST,
+    JSON_REQUEST.test(line) ? JSON.parse(line.trim()) : { text: line },
+  );
+  const results: Result[] = [];
+  let cursor: SearchCursor | null | undefined;
+  for (let page = 0; page < pages && cursor !== null; page++) {
+    const { hits, next } = await findNotes(sql, request, cursor);
+    results.push(...hits.map(resultOf));
+    cursor = next;
+  }
+  return { results };
+}
+
+function quit(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+async function load(path: string): Promise<Sql> {
+  try {
+    // npm runs a script in the project's folder, and says here where the user is.
+    return await notebookFrom(readJson(resolve(process.env.INIT_CWD ?? '', path)));
+  } catch (error) {
+    return quit(`Cannot load ${path} as a backup's data.json. ${messageOf(error)}`);
+  }
+}
+
+async function main([path, ...extra]: string[]): Promise<void> {
+  if (path === undefined || extra.length > 0) quit('Usage: npm run -s query -- data.json');
+  const sql = await load(path);
+  // The reader has seen enough, as `head` does.
+  process.stdout.on('error', () => process.exit());
+  console.log('ready');
+  for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
+    const reply = await answer(sql, line).catch((error) => ({ results: [], error: messageOf(error) }));
+    if (!process.stdout.write(`${JSON.stringify(reply)}\n`)) await once(process.stdout, 'drain');
+  }
+}
+
+void main(process.argv.slice(2));
