@@ -1,6 +1,5 @@
 // Searches a backup's data.json from a shell: one request a line in, one line of JSON out. See docs/search.md.
 import { once } from 'node:events';
-import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { z } from 'zod';
 import type { Sql } from '../src/db/driver/contract';
@@ -58,8 +57,7 @@ function quit(message: string): never {
 
 async function load(path: string): Promise<Sql> {
   try {
-    // npm runs a script in the project's folder, and says here where the user is.
-    return await notebookFrom(readJson(resolve(process.env.INIT_CWD ?? '', path)));
+    return await notebookFrom(readJson(path));
   } catch (error) {
     return quit(`Cannot load ${path} as a backup's data.json. ${messageOf(error)}`);
   }

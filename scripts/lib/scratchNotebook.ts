@@ -1,6 +1,6 @@
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { constants, tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import type { Database } from '../../src/db/driver/contract';
 import { openConnection } from '../../src/db/driver/open.node';
 import { prepareNotebook } from '../../src/db/notebook';
@@ -25,7 +25,9 @@ export function scratchPath(): string {
 }
 
 export function readJson(path: string): unknown {
-  return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path)));
+  // npm runs a script in the project's folder, and says here where the user is.
+  const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '', path));
+  return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
 }
 
 /** A new notebook on disk, filled from a parsed `data.json` by the app's own code. */

@@ -22,7 +22,7 @@ export const quoted = (words: string): string => `"${words}"`;
 
 const anyOf = (expressions: string[]): string => `(${expressions.join(' OR ')})`;
 
-function dayTestOf({ from, to }: SearchFilters): Fragment | undefined {
+export function dayTestOf({ from, to }: SearchFilters): Fragment | undefined {
   if (!from && !to) return undefined;
   return fragment`iif(calendarDate IS NULL,
     createdAt >= ${from ? dayStart(from) : Number.MIN_SAFE_INTEGER}
