@@ -52,7 +52,10 @@ const hermesGaps = {
   rules: {
     'no-restricted-globals': [
       'error',
-      ...['crypto', 'document', 'window', 'localStorage', 'Buffer', 'DOMParser'].map((name) => ({ name, message })),
+      ...['crypto', 'document', 'window', 'localStorage', 'Buffer', 'DOMParser'].map((name) => ({
+        name,
+        message,
+      })),
     ],
     'no-restricted-properties': [
       'error',

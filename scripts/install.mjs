@@ -9,7 +9,8 @@ const SQLITE_ADDON = 'node_modules/better-sqlite3/build/Release/better_sqlite3.n
 const packagesIn = (lockfile) => JSON.parse(readFileSync(lockfile, 'utf8')).packages;
 
 // npm reports to stderr here, since `npm run query` answers on stdout.
-const npm = (command) => execSync(`npm ${command}`, { stdio: ['ignore', 2, 2], env: { JOBS: 'max', ...process.env } });
+const npm = (command) =>
+  execSync(`npm ${command}`, { stdio: ['ignore', 2, 2], env: { JOBS: 'max', ...process.env } });
 
 function isInstalled() {
   if (!existsSync(INSTALLED)) return false;

@@ -7,7 +7,16 @@ import { runCommand } from './shell';
 export const BROWSER_BUILD = 'dist/web';
 
 const STAMP = join(BROWSER_BUILD, '.sources');
-const SOURCES = ['src', 'public', 'assets', 'App.tsx', 'index.ts', 'app.json', 'metro.config.js', 'package-lock.json'];
+const SOURCES = [
+  'src',
+  'public',
+  'assets',
+  'App.tsx',
+  'index.ts',
+  'app.json',
+  'metro.config.js',
+  'package-lock.json',
+];
 
 function filesUnder(path: string): string[] {
   return statSync(path).isFile() ? [path] : readdirSync(path).flatMap((name) => filesUnder(join(path, name)));

@@ -3,7 +3,8 @@ import { delimiter, join } from 'node:path';
 import { chromium, type LaunchOptions } from '@playwright/test';
 import { runCommand } from './shell';
 
-const onPath = (name: string): string[] => (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name));
+const onPath = (name: string): string[] =>
+  (process.env.PATH ?? '').split(delimiter).map((folder: string) => join(folder, name));
 
 function findChromium(): string | undefined {
   return [
@@ -29,3 +30,5 @@ export function installChromiumIfMissing(): void {
 export function launchOptions(): LaunchOptions {
   return { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream', '--disable-quic'] };
 }
+
+export const PHONE_SIZED = { viewport: { width: 390, height: 844 }, locale: 'en-US' };

@@ -19,7 +19,10 @@ function generateEditorPage(): void {
     .replace('<!-- styles -->', () => `<style>${bundle('editor-page/styles/page.css')}</style>`)
     .replace('<!-- script -->', () => `<script>${bundle('editor-page/main.ts')}</script>`);
   mkdirSync('src/generated', { recursive: true });
-  writeFileSync('src/generated/editorPage.ts', `export const EDITOR_PAGE: string = ${JSON.stringify(html)};\n`);
+  writeFileSync(
+    'src/generated/editorPage.ts',
+    `export const EDITOR_PAGE: string = ${JSON.stringify(html)};\n`,
+  );
 }
 
 function generateSqliteWorker(): void {

@@ -8,16 +8,23 @@ type ManifestElement = { $: Record<string, string> };
 
 /** Checks that the generated Android manifest and Info.plist ask for what the app uses, and no more. */
 export function checkPermissions(): void {
-  const { android, ios } = JSON.parse(outputOf('npx expo config --type introspect --json'))._internal.modResults;
+  const { android, ios } = JSON.parse(outputOf('npx expo config --type introspect --json'))._internal
+    .modResults;
   const { manifest } = android.manifest;
 
   const requested = (manifest['uses-permission'] as ManifestElement[])
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name']?.replace('android.permission.', ''));
   assert.deepEqual(requested.sort(), ANDROID_PERMISSIONS);
-  assert.equal(manifest.application[0].$['android:allowBackup'], 'false', 'Android must not copy notes to a cloud');
+  assert.equal(
+    manifest.application[0].$['android:allowBackup'],
+    'false',
+    'Android must not copy notes to a cloud',
+  );
 
-  const explained = Object.keys(ios.infoPlist).flatMap((key) => /^NS(\w+)UsageDescription$/.exec(key)?.[1] ?? []);
+  const explained = Object.keys(ios.infoPlist).flatMap(
+    (key) => /^NS(\w+)UsageDescription$/.exec(key)?.[1] ?? [],
+  );
   assert.deepEqual(explained.sort(), IOS_PERMISSIONS);
   assert.equal(ios.entitlements['aps-environment'], undefined, 'The app takes no push notifications');
 }

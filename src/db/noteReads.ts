@@ -21,7 +21,11 @@ export async function selectSummaries(sql: Sql, clauses: string, params: SqlValu
      FROM notes ${clauses}`,
     params,
   );
-  return rows.map((row) => ({ ...row, pinned: row.pinned === 1, mediaKinds: mediaKindsFrom(row.mediaKinds) }));
+  return rows.map((row) => ({
+    ...row,
+    pinned: row.pinned === 1,
+    mediaKinds: mediaKindsFrom(row.mediaKinds),
+  }));
 }
 
 /** A page of Home: pinned first, then most recently updated. `folderId` is `null` for Unfiled, absent for all. */

@@ -3,7 +3,10 @@ import type { Sql } from './driver/contract';
 
 export async function readSettings(sql: Sql): Promise<Settings> {
   const rows = await sql.all<{ name: string; json: string }>('SELECT name, json FROM settings');
-  return { ...FACTORY_SETTINGS, ...Object.fromEntries(rows.map(({ name, json }) => [name, JSON.parse(json)])) };
+  return {
+    ...FACTORY_SETTINGS,
+    ...Object.fromEntries(rows.map(({ name, json }) => [name, JSON.parse(json)])),
+  };
 }
 
 export async function writeSettings(sql: Sql, changes: Partial<Settings>): Promise<void> {

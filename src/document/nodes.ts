@@ -32,7 +32,10 @@ export function attachmentBlock(id: string): DocNode {
 export const BLANK_BODY: DocNode = docOf([paragraphOf('')]);
 
 export const CHECKLIST_BODY: DocNode = docOf([
-  { type: 'taskList', content: [{ type: 'taskItem', attrs: { checked: false }, content: [paragraphOf('')] }] },
+  {
+    type: 'taskList',
+    content: [{ type: 'taskItem', attrs: { checked: false }, content: [paragraphOf('')] }],
+  },
 ]);
 
 /** The ids of a body's media blocks, in order, each once. */

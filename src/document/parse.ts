@@ -5,7 +5,9 @@ const UNREADABLE_BODY: DocNode = { type: 'unreadable' };
 
 function isNode(value: unknown): value is DocNode {
   const { type, text = '', content = [] } = (value ?? {}) as Record<string, unknown>;
-  return typeof type === 'string' && typeof text === 'string' && Array.isArray(content) && content.every(isNode);
+  return (
+    typeof type === 'string' && typeof text === 'string' && Array.isArray(content) && content.every(isNode)
+  );
 }
 
 /** A stored body as a tree. It never throws. */

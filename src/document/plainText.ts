@@ -22,3 +22,8 @@ export function plainTextOf(body: DocNode): string {
   visit(body);
   return pieces.join('');
 }
+
+/** A whole note as text, for the clipboard or another app. */
+export function noteAsText({ title, body }: { title: string; body: DocNode }): string {
+  return [title.trim(), plainTextOf(body)].filter(Boolean).join('\n\n');
+}

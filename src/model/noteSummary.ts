@@ -21,7 +21,8 @@ export interface NoteHeadline {
 
 /** What a list shows of a note. It is stored apart from the body, so no list loads one. */
 export interface NoteSummary
-  extends NoteHeadline,
+  extends
+    NoteHeadline,
     Pick<Note, 'id' | 'folderId' | 'pinned' | 'calendarDate' | 'createdAt' | 'updatedAt' | 'deletedAt'> {
   /** Each kind of media in the body, once, in the body's order. */
   mediaKinds: AttachmentKind[];
@@ -31,7 +32,8 @@ export interface NoteSummary
 
 export function headlineOf(title: string, plainText: string, [firstMedia]: AttachmentKind[]): NoteHeadline {
   const text = plainText.trimStart();
-  const snippetFrom = (start: number): string => clipped(text.slice(start).trimStart(), SNIPPET_LENGTH).trimEnd();
+  const snippetFrom = (start: number): string =>
+    clipped(text.slice(start).trimStart(), SNIPPET_LENGTH).trimEnd();
   if (title.trim() !== '') return { shownTitle: title.trim(), snippet: snippetFrom(0) };
   if (text === '') return { shownTitle: firstMedia ? MEDIA_TITLES[firstMedia] : '', snippet: '' };
 

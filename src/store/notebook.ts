@@ -1,11 +1,24 @@
 import { createContext, use } from 'react';
-import type { Notebook } from '../services/openNotebook';
+import { useStore } from 'zustand';
+import type { Database } from '../db/driver/contract';
+import type { EditorSession, EditorState } from '../services/editor/session';
+import type { NoteFinder } from '../services/noteFinder';
+
+/** The open database and the services on it. */
+export interface Notebook {
+  db: Database;
+  editor: EditorSession;
+  finder: NoteFinder;
+}
 
 export const NotebookContext = createContext<Notebook | null>(null);
 
-/** The open database and the services on it. */
 export function useNotebook(): Notebook {
   const notebook = use(NotebookContext);
   if (!notebook) throw new Error('useNotebook needs a NotebookContext above it');
   return notebook;
+}
+
+export function useEditorState<Part>(select: (state: EditorState) => Part): Part {
+  return useStore(useNotebook().editor.state, select);
 }

@@ -9,9 +9,11 @@ export interface Question {
   isHarmless?: boolean;
 }
 
-export const useQuestion = create<{ asked: (Question & { answer: (agreed: boolean) => void }) | null }>(() => ({
-  asked: null,
-}));
+export const useQuestion = create<{ asked: (Question & { answer: (agreed: boolean) => void }) | null }>(
+  () => ({
+    asked: null,
+  }),
+);
 
 /** Asks in a dialog, and resolves to whether the user chose to go ahead. */
 export function askUser(question: Question): Promise<boolean> {

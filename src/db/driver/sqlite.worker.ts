@@ -15,7 +15,9 @@ let pool: SAHPoolUtil | undefined;
 function claimStorage(): Promise<boolean> {
   return new Promise((resolve) => {
     const hold = (): Promise<never> => new Promise(() => resolve(true));
-    navigator.locks.request('notebook', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, hold).catch(() => resolve(false));
+    navigator.locks
+      .request('notebook', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, hold)
+      .catch(() => resolve(false));
   });
 }
 
@@ -27,7 +29,8 @@ async function open(name: string): Promise<Connection & ProxyMarked> {
   const bound = (params: readonly SqlValue[] = []): SqlValue[] | undefined =>
     params.length > 0 ? [...params] : undefined;
   return proxy<Connection>({
-    all: async <Row>(sql: string, params?: readonly SqlValue[]) => db.selectObjects(sql, bound(params)) as Row[],
+    all: async <Row>(sql: string, params?: readonly SqlValue[]) =>
+      db.selectObjects(sql, bound(params)) as Row[],
     run: async (sql, params) => db.exec({ sql, bind: bound(params) }).changes(),
     exec: async (script) => void db.exec(script),
     close: async () => db.close(),

@@ -16,6 +16,7 @@ export async function storedVersion(db: Database): Promise<number> {
 /** Runs each migration after `version` in a transaction of its own, with its number. */
 export async function migrateFrom(db: Database, version: number): Promise<void> {
   for (const [index, script] of MIGRATIONS.entries()) {
-    if (index >= version) await db.transaction((tx) => tx.exec(`${script}; PRAGMA user_version = ${index + 1}`));
+    if (index >= version)
+      await db.transaction((tx) => tx.exec(`${script}; PRAGMA user_version = ${index + 1}`));
   }
 }

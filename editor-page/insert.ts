@@ -1,0 +1,22 @@
+import type { Editor } from '@tiptap/core';
+import { TextSelection } from '@tiptap/pm/state';
+import { paragraphOf, type DocNode } from '../src/document/nodes';
+
+/** Adds blocks after the selection, which stays in the note, and leaves the cursor in text after them. */
+export function insertAtCursor(editor: Editor, blocks: DocNode[]): boolean {
+  const before = editor.state.doc;
+  const { $to } = editor.state.selection;
+  const hasTextAfter = $to.parent.isTextblock && $to.nodeAfter !== null;
+  const needsParagraph = blocks.at(-1)?.type === 'attachment' && !hasTextAfter;
+  editor
+    .chain()
+    .insertContentAt($to.pos, needsParagraph ? [...blocks, paragraphOf('')] : blocks)
+    .command(({ tr }) => {
+      const cursor = TextSelection.findFrom(tr.selection.$to, 1, true);
+      if (cursor) tr.setSelection(cursor);
+      return true;
+    })
+    .scrollIntoView()
+    .run();
+  return editor.state.doc !== before;
+}

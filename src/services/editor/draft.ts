@@ -1,0 +1,128 @@
+import { isEqual } from 'es-toolkit/predicate';
+import type { Database } from '../../db/driver/contract';
+import { eraseNotes, trashNote } from '../../db/noteFiling';
+import { writeNote, type NoteEdit } from '../../db/noteWrites';
+import { attachmentIdsOf, type DocNode } from '../../document/nodes';
+import type { Attachment } from '../../model/entities';
+import { oneAtATime } from '../../model/oneAtATime';
+
+const SAVE_AFTER_PAUSE_MS = 1000;
+/** With the time that a write takes, nonstop typing is never more than 2 s from the disk. */
+const SAVE_AT_LATEST_MS = 1500;
+
+export type NoteContent = Pick<NoteEdit, 'title' | 'body'>;
+
+/** What became of a note when it was left. */
+export type NoteFate = 'kept' | 'discarded' | 'trashed';
+
+const holdsAnything = ({ type, text = '', content = [] }: DocNode): boolean =>
+  type === 'attachment' || /\S/.test(text) || content.some(holdsAnything);
+
+const isEmpty = ({ title, body }: NoteContent): boolean => title.trim() === '' && !holdsAnything(body);
+
+/** The note being edited. It holds the text, and decides when and whether that is written. */
+export class Draft {
+  readonly id: string;
+  content: NoteContent;
+  /** What the database holds, or null while it has no row for this note. */
+  private written: NoteContent | null;
+  private unwrittenMedia: Attachment[];
+  private lastWithMedia: NoteContent | undefined;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private editedSince: number | undefined;
+  private readonly inTurn = oneAtATime();
+
+  constructor(
+    private readonly db: Database,
+    private readonly opened: NoteEdit,
+    private readonly isNew: boolean,
+    /** Hears why each write failed, or null when it succeeded. */
+    private readonly onWrite: (failure: unknown) => void,
+  ) {
+    this.id = opened.id;
+    this.content = { title: opened.title, body: opened.body };
+    this.written = isNew ? null : this.content;
+    this.unwrittenMedia = opened.attachments ?? [];
+  }
+
+  get isUnsaved(): boolean {
+    return !isEmpty(this.content) && this.differsFromWritten(this.content);
+  }
+
+  edit(change: Partial<NoteContent>): void {
+    this.content = { ...this.content, ...change };
+    this.editedSince ??= Date.now();
+    const wait = Math.min(SAVE_AFTER_PAUSE_MS, this.editedSince + SAVE_AT_LATEST_MS - Date.now());
+    clearTimeout(this.timer);
+    // A failure reaches the user through `onWrite`.
+    this.timer = setTimeout(() => this.save().catch(() => undefined), wait);
+  }
+
+  /** Adds a row to the next write. Its file must already be in place. */
+  attach(attachment: Attachment): void {
+    this.unwrittenMedia = [...this.unwrittenMedia, attachment];
+  }
+
+  /** Writes what changed. An empty note is never written over one that had content. */
+  save(): Promise<void> {
+    return this.writeInTurn(() => !isEmpty(this.content));
+  }
+
+  /** Like `save`, but gives even an empty note its row, for a folder, tag or reminder to refer to. */
+  ensureStored(): Promise<void> {
+    return this.writeInTurn(() => !isEmpty(this.content) || this.written === null);
+  }
+
+  /** The last write. An emptied note goes to Trash with what it held, unless it is new and never held media. */
+  async finish(): Promise<NoteFate> {
+    await this.save();
+    const { opened, written } = this;
+    const isUntouched = this.content.title === opened.title && this.content.body === opened.body;
+    if (!isEmpty(this.content) || (isUntouched && !this.isNew)) return 'kept';
+
+    const worthKeeping = this.isNew ? this.lastWithMedia : opened;
+    if (!worthKeeping) {
+      if (written) await this.reporting(this.db.transaction((tx) => eraseNotes(tx, [this.id])));
+      return 'discarded';
+    }
+    await this.reporting(this.write(worthKeeping).then(() => trashNote(this.db, this.id, Date.now())));
+    return 'trashed';
+  }
+
+  /** Gives up on whatever is not written yet. */
+  cancelSave(): void {
+    clearTimeout(this.timer);
+    this.editedSince = undefined;
+  }
+
+  private writeInTurn(isWanted: () => boolean): Promise<void> {
+    this.cancelSave();
+    return this.inTurn(() => this.reporting(isWanted() ? this.write(this.content) : Promise.resolve()));
+  }
+
+  private differsFromWritten({ title, body }: NoteContent): boolean {
+    return (
+      this.unwrittenMedia.length > 0 || title !== this.written?.title || !isEqual(body, this.written.body)
+    );
+  }
+
+  /** Only what was passed in counts as written: edits made meanwhile wait for the next write. */
+  private async write(content: NoteContent): Promise<void> {
+    if (!this.differsFromWritten(content)) return;
+    const attachments = this.unwrittenMedia;
+    await writeNote(this.db, { ...this.opened, ...content, attachments }, Date.now());
+    this.written = content;
+    this.unwrittenMedia = this.unwrittenMedia.slice(attachments.length);
+    if (this.isNew && attachmentIdsOf(content.body).length > 0) this.lastWithMedia = content;
+  }
+
+  private async reporting(writing: Promise<void>): Promise<void> {
+    try {
+      await writing;
+      this.onWrite(null);
+    } catch (failure) {
+      this.onWrite(failure);
+      throw failure;
+    }
+  }
+}
