@@ -2,15 +2,35 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
     <style>
-      html, body, #root { height: 100%; overflow: clip; }
-      #root { display: flex; }
-      input:focus, textarea:focus { outline: none; }
+      html,
+      body,
+      #root {
+        height: 100%;
+        overflow: clip;
+      }
+      #root {
+        display: flex;
+      }
+      input:focus,
+      textarea:focus {
+        outline: none;
+      }
+      [role='button'] { user-select: none; }
+      textarea {
+        field-sizing: content;
+      }
       @media (prefers-reduced-motion: reduce) {
-        * { animation: none !important; transition: none !important; }
+        * {
+          animation: none !important;
+          transition: none !important;
+        }
       }
     </style>
   </head>

@@ -7,10 +7,11 @@ const formats = new Map<string, Intl.DateTimeFormat>();
 /** A format is slow to make and keeps the zone it was made in, so each is made once, in UTC, and given local time. */
 function formatLocal(instant: Instant, options: Intl.DateTimeFormatOptions): string {
   const local = new Date(instant);
-  const year = local.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
+  const year = options.month && local.getFullYear() !== new Date().getFullYear() ? 'numeric' : undefined;
   const key = JSON.stringify([options, year]);
   const format =
-    formats.get(key) ?? new Intl.DateTimeFormat(getLocales()[0].languageTag, { ...options, year, timeZone: 'UTC' });
+    formats.get(key) ??
+    new Intl.DateTimeFormat(getLocales()[0].languageTag, { ...options, year, timeZone: 'UTC' });
   formats.set(key, format);
   return format.format(instant - local.getTimezoneOffset() * 60_000);
 }
@@ -18,4 +19,14 @@ function formatLocal(instant: Instant, options: Intl.DateTimeFormatOptions): str
 /** "Mar 4", with the year unless it is this one. */
 export function dayLabel(day: Day): string {
   return formatLocal(dayStart(day), { month: 'short', day: 'numeric' });
+}
+
+/** "Mar 4, 9:30 AM". */
+export function momentLabel(instant: Instant): string {
+  return formatLocal(instant, { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' });
+}
+
+/** "9:30 AM". */
+export function clockLabel(instant: Instant): string {
+  return formatLocal(instant, { hour: 'numeric', minute: '2-digit' });
 }

@@ -11,7 +11,7 @@ const KNOWN_CAUSES: [RegExp, ParseKeys][] = [
 /** A sentence that tells the user why something failed. */
 export function explainFailure(error: unknown): string {
   if (error instanceof Refusal) return i18n.t(`refusals.${error.reason}` as ParseKeys, error.values);
-  const detail = error instanceof Error ? error.message : String(error);
+  const detail = (error as Error | undefined)?.message ?? String(error);
   const [, cause] = KNOWN_CAUSES.find(([wording]) => wording.test(detail)) ?? [];
   return cause ? i18n.t(cause) : i18n.t('common.unexpected', { detail });
 }

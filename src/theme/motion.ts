@@ -1,5 +1,10 @@
 import { Platform } from 'react-native';
-import { FadeOut, useReducedMotion, type CSSAnimationKeyframes, type CSSAnimationProperties } from 'react-native-reanimated';
+import {
+  FadeOut,
+  useReducedMotion,
+  type CSSAnimationKeyframes,
+  type CSSAnimationProperties,
+} from 'react-native-reanimated';
 
 const MOTION_MS = 180;
 
@@ -18,5 +23,9 @@ export function useMotionMs(): number {
 
 /** A style that animates an `Animated.View` as it mounts. */
 export function useEntrance(kind: keyof typeof ENTRANCES): CSSAnimationProperties {
-  return { animationName: ENTRANCES[kind], animationDuration: useMotionMs(), animationTimingFunction: 'ease-out' };
+  return {
+    animationName: ENTRANCES[kind],
+    animationDuration: useMotionMs(),
+    animationTimingFunction: 'ease-out',
+  };
 }

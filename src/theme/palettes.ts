@@ -82,3 +82,8 @@ export const FOLDER_COLOURS = {
   purple: '#a855f7',
   grey: '#6b7280',
 } as const;
+
+export const SHADOWS = {
+  card: '0 1px 2px rgba(0, 0, 0, 0.05)',
+  floating: '0 3px 8px rgba(0, 0, 0, 0.22)',
+} as const;

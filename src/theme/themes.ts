@@ -29,7 +29,14 @@ function themeFrom(base: MD3Theme, palette: Palette): NotebookTheme {
       inversePrimary: primary,
       surfaceDisabled: palette.pressed,
       onSurfaceDisabled: `${onSurface}61`,
-      elevation: { level0: 'transparent', level1: surface, level2: surface, level3: surface, level4: surface, level5: surface },
+      elevation: {
+        level0: 'transparent',
+        level1: surface,
+        level2: surface,
+        level3: surface,
+        level4: surface,
+        level5: surface,
+      },
     },
   };
 }

@@ -7,7 +7,12 @@ import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
 type TypeScale = MD3Theme['fonts'];
 
-export const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, ...MaterialCommunityIcons.font };
+export const FONT_FILES = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  ...MaterialCommunityIcons.font,
+};
 
 // Each weight is a family of its own, so `fontWeight` stays at 400: more would embolden it a second time.
 export const INTER = {

@@ -1,0 +1,86 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { clockLabel, dayLabel } from '../../i18n/dates';
+import { FieldFrame } from '../FormField';
+import { RoundButton } from '../RoundButton';
+import type { DateFieldProps } from './contract';
+
+const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+
+/** A day on which no clock changed, so that every time exists on it. */
+const PLAIN_DAY = '2024-01-10';
+
+export function DateField({
+  mode,
+  label,
+  error,
+  initialValue,
+  isOptional,
+  onChange,
+}: DateFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { dark } = useTheme();
+  const [value, setValue] = useState(initialValue);
+  const [isPicking, setPicking] = useState(false);
+  const [now] = useState(() => new Date());
+  const moment = value ? parseISO(mode === 'date' ? value : `${PLAIN_DAY}T${value}`) : now;
+  const shown = value && (mode === 'date' ? dayLabel(value) : clockLabel(moment.getTime()));
+
+  const change = (picked: Date | undefined): void => {
+    // Android's picker is a dialog that closes itself. iOS's is a wheel that stays.
+    setPicking(Platform.OS === 'ios' && picked !== undefined);
+    const pickedValue = picked && lightFormat(picked, PATTERNS[mode]);
+    setValue(pickedValue);
+    onChange(pickedValue);
+  };
+  const togglePicker = (): void => {
+    Keyboard.dismiss();
+    // The wheel reports only a turn, so what it first shows has to count as chosen.
+    if (Platform.OS === 'ios' && !value) change(moment);
+    else setPicking(!isPicking);
+  };
+
+  return (
+    <>
+      <FieldFrame label={label} error={error} isFocused={isPicking}>
+        <Pressable
+          role="button"
+          aria-label={label}
+          aria-valuetext={shown}
+          onPress={togglePicker}
+          style={styles.value}
+        >
+          <Text variant="bodyLarge">{shown ?? t('common.choose')}</Text>
+        </Pressable>
+        {isOptional && value !== undefined && (
+          <RoundButton
+            icon="close"
+            size={18}
+            label={t('common.clearField', { label })}
+            onPress={() => change(undefined)}
+          />
+        )}
+      </FieldFrame>
+      {isPicking && (
+        <DateTimePicker
+          testID="date-picker"
+          mode={mode}
+          value={moment}
+          display={Platform.OS === 'ios' ? 'spinner' : 'default'}
+          themeVariant={dark ? 'dark' : 'light'}
+          onValueChange={(_event, picked) => change(picked)}
+          onDismiss={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1, justifyContent: 'center', minHeight: 48, padding: 12 },
+});

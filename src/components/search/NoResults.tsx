@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMissedMatches } from '../../hooks/useMatches';
+import { i18n } from '../../i18n';
+import { hasSearchWords } from '../../search/query';
+import type { SearchRequest } from '../../search/request';
+import { activeFilters, type MissedMatches } from '../../services/missedMatches';
+import { EmptyNotice } from '../EmptyNotice';
+import { WordButton } from '../WordButton';
+
+function reasonFor(
+  request: SearchRequest,
+  { filteredOut: count, culprit, inTrash }: MissedMatches,
+): string | undefined {
+  if (culprit) return i18n.t('search.hiddenBy', { count, filter: i18n.t(`search.filters.${culprit}`) });
+  if (count > 0) return i18n.t('search.hiddenByAll', { count });
+  if (inTrash > 0) return undefined;
+  const isFiltersOnly = !hasSearchWords(request.text) && activeFilters(request).length > 0;
+  return i18n.t(isFiltersOnly ? 'search.nonePass' : 'search.noneHint');
+}
+
+interface NoResultsProps {
+  request: SearchRequest;
+  onClearFilters: () => void;
+  onShowTrash: (matching: SearchRequest) => void;
+}
+
+/** Says why a search found nothing, and offers the way to what it missed. */
+export function NoResults({ request, onClearFilters, onShowTrash }: NoResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const missed = useMissedMatches(request);
+  return (
+    <EmptyNotice
+      isCompact
+      icon="magnify"
+      title={t('search.none')}
+      hint={missed && reasonFor(request, missed)}
+    >
+      {activeFilters(request).length > 0 && (
+        <WordButton mode="outlined" label={t('search.clearFilters')} onPress={onClearFilters} />
+      )}
+      {missed && missed.inTrash > 0 && (
+        <WordButton
+          icon="trash-can-outline"
+          label={t('search.inTrash', { count: missed.inTrash })}
+          onPress={() => onShowTrash(request)}
+        />
+      )}
+    </EmptyNotice>
+  );
+}

@@ -1,0 +1,57 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { NoticeBar } from '../components/NoticeBar';
+import { Underlay } from '../components/Overlay';
+import { QuestionDialog } from '../components/QuestionDialog';
+import { useLaunch } from '../hooks/useLaunch';
+import { usePreferences } from '../hooks/usePreferences';
+import type { Settings } from '../model/settings';
+import { LaunchFailure } from '../screens/LaunchFailure';
+import { NotebookContext } from '../store/notebook';
+import { ThemeRoot } from '../theme/ThemeRoot';
+import { FONT_FILES } from '../theme/typography';
+import { OuterStack } from './OuterStack';
+
+void preventAutoHideAsync();
+
+function Stage({ theme, children }: { theme: Settings['theme']; children: ReactNode }): ReactNode {
+  useEffect(() => hideSplash(), []);
+  return (
+    <ThemeRoot choice={theme}>
+      <Underlay>{children}</Underlay>
+      <QuestionDialog />
+      <NoticeBar />
+    </ThemeRoot>
+  );
+}
+
+function OpenNotebook(): ReactNode {
+  return (
+    <Stage theme={usePreferences().theme}>
+      <OuterStack />
+    </Stage>
+  );
+}
+
+/** Holds the splash screen while the fonts load and the database opens, side by side. */
+export function Launch(): ReactNode {
+  const [hasFonts, fontFailure] = useFonts(FONT_FILES);
+  const { data: notebook, error, mutate: retry } = useLaunch();
+  if (!hasFonts && !fontFailure) return null;
+  if (error) {
+    return (
+      <Stage theme="system">
+        <LaunchFailure failure={error} onRetry={retry} />
+      </Stage>
+    );
+  }
+  // Sheets render at the root of the theme, so the notebook is provided above it.
+  return (
+    notebook && (
+      <NotebookContext value={notebook}>
+        <OpenNotebook />
+      </NotebookContext>
+    )
+  );
+}

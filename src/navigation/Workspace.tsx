@@ -1,0 +1,52 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+import { outOfReach } from '../components/access';
+import { useLagging } from '../hooks/useLagging';
+import { useUpkeep } from '../hooks/useUpkeep';
+import { Editor } from '../screens/Editor';
+import { useEditorState } from '../store/notebook';
+import { useMotionMs } from '../theme/motion';
+import { InnerStack } from './InnerStack';
+
+/** Time for Home to paint before the editor starts booting. */
+const HOME_FIRST_MS = 50;
+
+/**
+ * The inner stack, and over it the one editor pane. The pane stays mounted so that its page stays booted:
+ * iOS creates no WebView for a route that is only preloaded.
+ */
+export function Workspace(): ReactNode {
+  const isShown = useEditorState((state) => state.isShown);
+  const motionMs = useMotionMs();
+  const hasSlidIn = useLagging(isShown, motionMs) && isShown;
+  const isHomePainted = useLagging(true, HOME_FIRST_MS, false);
+  useUpkeep();
+  useEffect(() => (isShown ? () => void KeyboardController.dismiss() : undefined), [isShown]);
+
+  return (
+    <View style={styles.workspace}>
+      <View style={styles.workspace} collapsable={false} {...outOfReach(hasSlidIn)} aria-hidden={isShown}>
+        <InnerStack />
+      </View>
+      <Animated.View
+        testID="editor-pane"
+        {...outOfReach(!isShown)}
+        pointerEvents={isShown ? 'auto' : 'none'}
+        style={[
+          StyleSheet.absoluteFill,
+          isShown ? SHOWN : PUT_AWAY,
+          { transitionProperty: ['opacity', 'transform'], transitionDuration: motionMs },
+        ]}
+      >
+        {(isHomePainted || isShown) && <Editor />}
+      </Animated.View>
+    </View>
+  );
+}
+
+const SHOWN = { opacity: 1, transform: [{ translateX: 0 }] };
+const PUT_AWAY = { opacity: 0, transform: [{ translateX: 32 }] };
+
+const styles = StyleSheet.create({ workspace: { flex: 1 } });

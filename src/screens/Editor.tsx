@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { EdgeSwipe } from '../components/editor/EdgeSwipe';
+import { EditorHeader } from '../components/editor/EditorHeader';
+import { FormatBar } from '../components/editor/FormatBar';
+import { MatchBar } from '../components/editor/MatchBar';
+import { NoteBody } from '../components/editor/NoteBody';
+import { SaveStatus } from '../components/editor/SaveStatus';
+import { TitleField } from '../components/editor/TitleField';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { useBackButton } from '../hooks/useBackButton';
+import { leaveEditor, useEditorGuards } from '../hooks/useEditing';
+import { useEditorState, useNotebook } from '../store/notebook';
+
+/** The pane is not a route, so it answers the system's ways of going back itself. */
+function SystemBack(): ReactNode {
+  const { editor } = useNotebook();
+  const isShown = useEditorState((state) => state.isShown);
+  const isOnTop = useIsFocused();
+  const leave = (): void => void leaveEditor(editor);
+  useBackButton(leave, isShown && isOnTop);
+  return Platform.OS === 'ios' && <EdgeSwipe onSwipe={leave} />;
+}
+
+/** Mounted once and reused for every note. Each part follows only the state that it shows. */
+export const Editor = memo(function Editor(): ReactNode {
+  useEditorGuards();
+  return (
+    <ScreenFrame ground="surface">
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+        <EditorHeader />
+        <SaveStatus />
+        <TitleField />
+        <NoteBody />
+        <MatchBar />
+        <FormatBar />
+      </KeyboardAvoidingView>
+      <SystemBack />
+    </ScreenFrame>
+  );
+});
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
