@@ -1,7 +1,12 @@
 import 'react-native-gesture-handler/jestSetup';
+import { phoneDisk } from './phoneDisk';
 
-jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+afterEach(() => phoneDisk.wipe());

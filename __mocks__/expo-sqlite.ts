@@ -1,0 +1,23 @@
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { phoneDisk } from '../__tests__/support/phoneDisk';
+
+// The native modules bind C strings, which end at a NUL.
+const bound = (params: unknown[]) =>
+  params.map((value) => (typeof value === 'string' ? value.split('\0', 1)[0] : value));
+
+/** expo-sqlite's interface over real SQLite. */
+export async function openDatabaseAsync(name: string, { finalizeUnusedStatementsBeforeClosing = true } = {}) {
+  const sqlite = new Sqlite(join(phoneDisk.folder('document/SQLite'), name));
+  sqlite.pragma('foreign_keys = OFF');
+  return {
+    getAllAsync: async (statement: string, params: unknown[]) => sqlite.prepare(statement).all(bound(params)),
+    runAsync: async (statement: string, params: unknown[]) => sqlite.prepare(statement).run(bound(params)),
+    execAsync: async (script: string) => void sqlite.exec(script),
+    closeAsync: async () => {
+      if (finalizeUnusedStatementsBeforeClosing)
+        throw new Error('Closing this way crashes an app that used FTS5');
+      sqlite.close();
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import { expect } from '@playwright/test';
+import { AnyView } from './AnyView';
+import { EditorView } from './EditorView';
+
+export class HomeView extends AnyView {
+  readonly rows = this.page.getByTestId('note-preview').filter({ visible: true });
+  readonly titles = this.rows.getByTestId('note-preview-title');
+
+  /** Starts the app, or starts it again. */
+  async launch() {
+    await this.page.goto('/');
+    await this.button('Add').waitFor();
+  }
+
+  row(text: string) {
+    return this.rows.filter({ hasText: text });
+  }
+
+  async add(choice: string) {
+    await this.press('Add');
+    await this.press(choice);
+  }
+
+  /** Resolves once the body has the cursor. */
+  async startNote(choice = 'New note') {
+    await this.add(choice);
+    await new EditorView(this.page).waitForCursor();
+  }
+
+  async writeNote(title: string, text = '') {
+    const editor = new EditorView(this.page);
+    await this.startNote();
+    await this.page.keyboard.insertText(text);
+    await editor.title.fill(title);
+    await editor.leave();
+    await this.rows.filter({ hasText: title }).first().waitFor();
+  }
+
+  async holdAndChoose(text: string, action: string) {
+    await this.row(text).hover();
+    await this.page.mouse.down();
+    await this.page.getByRole('menu').waitFor();
+    await this.page.mouse.up();
+    await this.choose(action);
+  }
+
+  /** The titles from top to bottom. The list reuses its rows, so their order in the page says nothing. */
+  titlesInOrder() {
+    return this.titles.evaluateAll((titles) =>
+      titles
+        .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
+        .map((title) => title.textContent),
+    );
+  }
+
+  /** Scrolls until a title shows, and returns every title that went by. */
+  async scrollThrough(lastTitle: string) {
+    const seen = new Set<string>();
+    await this.page.mouse.move(200, 400);
+    await expect(async () => {
+      for (const title of await this.titlesInOrder()) seen.add(title);
+      await this.row([...seen].at(-1)!).evaluate((row) => row.scrollIntoView());
+      expect(seen).toContain(lastTitle);
+    }).toPass({ intervals: [50], timeout: 60_000 });
+    return [...seen];
+  }
+
+  async goTo(screen: string) {
+    await this.press('Menu');
+    await this.choose(screen);
+  }
+}

@@ -1,0 +1,63 @@
+import { expect, test } from '../fixtures';
+
+test('folders are made, renamed, recoloured and deleted, and their notes stay', async ({ page, home }) => {
+  await home.launch();
+  await home.writeNote('Loose');
+  await home.goTo('Folders');
+  await home.press('New folder');
+  await home.giveName('Work');
+  await home.press('New folder');
+  await home.giveName(' WORK ');
+  await expect(page.getByText('That name is already in use')).toBeVisible();
+  await home.giveName('x'.repeat(41));
+  await expect(page.getByText('Use at most 40 characters')).toBeVisible();
+  await home.press('Cancel');
+  await home.press('Options for Work');
+  await home.choose('Rename');
+  await home.choose('Green', 'radio');
+  await home.giveName('Office');
+  await home.press('Back');
+
+  await home.press('Office');
+  await home.writeNote('Filed');
+  await expect(home.titles).toHaveText(['Filed']);
+  await expect(home.row('Office').locator('[aria-hidden]')).toHaveCSS('color', 'rgb(22, 163, 74)');
+  await home.press('Unfiled');
+  await home.holdAndChoose('Loose', 'Move');
+  await home.choose('Office', 'radio');
+  await expect(page.getByText('No notes in this folder')).toBeVisible();
+
+  await home.goTo('Folders');
+  await home.press('Options for Office');
+  await home.choose('Delete');
+  await home.answer('Delete');
+  await home.press('Back');
+  await expect(home.rows).toHaveCount(2);
+});
+
+test('the editor files and tags a note, even before it has text', async ({ page, home, editor, search }) => {
+  await home.launch();
+  await home.startNote();
+  await editor.more('Folder');
+  await editor.press('New folder');
+  await editor.giveName('Garden');
+  await editor.more('Category tags');
+  for (const name of ['Sprng', 'Unwanted']) {
+    await editor.press('New category');
+    await editor.giveName(name);
+  }
+  await editor.press('Rename Sprng');
+  await editor.giveName('Spring');
+  await editor.press('Delete Unwanted');
+  await editor.answer('Delete');
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
+  await expect(page.getByRole('checkbox', { name: 'Spring' })).toBeChecked();
+  await editor.press('Done');
+  await editor.title.fill('Seeds');
+  await editor.leave();
+
+  await search.open();
+  await search.press('Category');
+  await search.choose('Spring', 'radio');
+  await expect(search.row('Seeds')).toContainText('Garden');
+});

@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, PHONE_SIZED } from './scripts/lib/chromium';
+
+export default defineConfig({
+  testDir: 'e2e/tests',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: true,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    ...PHONE_SIZED,
+    launchOptions: launchOptions(),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});
