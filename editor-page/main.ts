@@ -7,9 +7,11 @@ import { answerCalls, tellHost } from './host';
 import { insertAtCursor } from './insert';
 import { LengthLimit } from './lengthLimit';
 import { BodyLook, restyle, scroller } from './look';
+import { mediaCalls } from './media';
 import { noteCalls } from './note';
 import { FaithfulPaste } from './paste';
 import { NOTE_SCHEMA } from './schema';
+import { textToolCalls } from './textTools';
 
 const CURSOR_CLEARANCE = 24;
 
@@ -33,5 +35,7 @@ answerCalls({
   ...noteCalls(editor),
   ...formatCalls(editor),
   ...findCalls(editor),
+  ...mediaCalls(editor),
+  ...textToolCalls(editor),
 });
 tellHost('ready', null);

@@ -1,5 +1,7 @@
 @import '@fontsource-variable/inter/wght.css';
 @import './blocks.css';
+@import './media.css';
+@import './textTools.css';
 
 html,
 body,

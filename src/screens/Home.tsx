@@ -61,6 +61,7 @@ export function Home({ navigation }: InnerScreen<'Home'>): ReactNode {
             onPress: () => navigation.navigate('Folders'),
           },
           { icon: 'trash-can-outline', label: t('trash.title'), onPress: () => navigation.navigate('Trash') },
+          { icon: 'cog-outline', label: t('settings.title'), onPress: () => navigation.navigate('Settings') },
         ]}
       />
       <FolderChips folders={folders ?? []} chosen={folderId} onChoose={setChip} />

@@ -1,0 +1,2 @@
+export type MediaCalls = Record<never, never>;
+export type MediaEvents = Record<never, never>;

@@ -1,0 +1,1 @@
+export type TextToolCalls = Record<never, never>;
