@@ -22,7 +22,9 @@
       textarea:focus {
         outline: none;
       }
-      [role='button'] { user-select: none; }
+      [role='button'] {
+        user-select: none;
+      }
       textarea {
         field-sizing: content;
       }

@@ -1,8 +1,18 @@
 import assert from 'node:assert/strict';
 import { outputOf } from './shell';
 
-const ANDROID_PERMISSIONS = ['INTERNET', 'VIBRATE'];
-const IOS_PERMISSIONS: string[] = [];
+const ANDROID_PERMISSIONS = [
+  'CAMERA',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_MICROPHONE',
+  'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
+  'POST_NOTIFICATIONS',
+  'RECORD_AUDIO',
+  'SCHEDULE_EXACT_ALARM',
+  'VIBRATE',
+];
+const IOS_PERMISSIONS = ['Camera', 'Microphone', 'PhotoLibrary', 'SpeechRecognition'];
 
 type ManifestElement = { $: Record<string, string> };
 

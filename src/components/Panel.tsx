@@ -20,7 +20,7 @@ export function Panel({
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [look,  pressed && { backgroundColor: palette.primaryContainer }]}
+      style={({ pressed }) => [look, pressed && { backgroundColor: palette.primaryContainer }]}
     />
   );
 }

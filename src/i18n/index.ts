@@ -16,7 +16,13 @@ const ENGLISH = {
   ...planning,
   ...settings,
   ...tools,
-  refusals: { ...common.refusals, ...media.refusals, ...planning.refusals, ...settings.refusals, ...tools.refusals },
+  refusals: {
+    ...common.refusals,
+    ...media.refusals,
+    ...planning.refusals,
+    ...settings.refusals,
+    ...tools.refusals,
+  },
 };
 
 declare module 'i18next' {

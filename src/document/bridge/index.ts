@@ -8,7 +8,8 @@ export type PageCalls = WritingCalls & FindCalls & MediaCalls & TextToolCalls;
 
 /** What the page tells the app, by the name of the event. */
 export type PageEvents = WritingEvents &
-  FindEvents & MediaEvents & {
+  FindEvents &
+  MediaEvents & {
     /** The page has booted, perhaps not for the first time, and holds no note. */
     ready: null;
     answer: { serial: number; result?: unknown; failure?: string };
