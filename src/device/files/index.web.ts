@@ -1,0 +1,116 @@
+import type { FileArea, FreeBytes, ListedFile } from './contract';
+
+/** Every browser with a private file system has `move`, which TypeScript's own types lack. */
+interface MovableHandle extends FileSystemFileHandle {
+  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
+}
+
+function nullIfMissing(error: unknown): null {
+  if (error instanceof DOMException && error.name === 'NotFoundError') return null;
+  throw error;
+}
+
+function dataUriOf(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
+const nameOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
+const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
+
+/** An area in the browser's private file system. */
+function areaAt(root: string): FileArea {
+  const addresses = new Map<string, string>();
+
+  async function folderAt(names: string[], create = false): Promise<FileSystemDirectoryHandle> {
+    let folder = await navigator.storage.getDirectory();
+    for (const name of [root, ...names]) folder = await folder.getDirectoryHandle(name, { create });
+    return folder;
+  }
+
+  const parentOf = (path: string, create = false): Promise<FileSystemDirectoryHandle> =>
+    folderAt(path.split('/').slice(0, -1), create);
+  const handleAt = async (path: string, create = false): Promise<FileSystemFileHandle> =>
+    (await parentOf(path, create)).getFileHandle(nameOf(path), { create });
+  const fileAt = async (path: string): Promise<File> => (await handleAt(path)).getFile();
+
+  /** An address stops working once its file has changed. */
+  function forget(changed: string): void {
+    for (const [path, address] of addresses) {
+      if (!`${path}/`.startsWith(`${changed}/`)) continue;
+      URL.revokeObjectURL(address);
+      addresses.delete(path);
+    }
+  }
+
+  async function streamTo(path: string): Promise<FileSystemWritableFileStream> {
+    forget(path);
+    return (await handleAt(path, true)).createWritable();
+  }
+
+  const store = async (path: string, blob: Blob): Promise<void> => blob.stream().pipeTo(await streamTo(path));
+
+  return {
+    async address(path) {
+      const file = await fileAt(path);
+      const address = addresses.get(path) ?? URL.createObjectURL(file);
+      addresses.set(path, address);
+      return address;
+    },
+    size: (path) => fileAt(path).then((file) => file.size, nullIfMissing),
+    async takeIn(uri, path) {
+      if (!/^(blob|data):/.test(uri)) throw new Error('Only a file on this device can be taken in');
+      await store(path, await blobAt(uri));
+    },
+    writeBytes: (path, bytes) => store(path, new Blob([bytes as BufferSource])),
+    writeBase64: async (path, base64) => store(path, await blobAt(`data:;base64,${base64}`)),
+    readBase64: async (path) => (await dataUriOf(await fileAt(path))).replace(/^[^,]*,?/, ''),
+    async openReader(path) {
+      const file = await fileAt(path);
+      return {
+        size: file.size,
+        read: async (offset, length) =>
+          new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+        close: async () => undefined,
+      };
+    },
+    async openWriter(path) {
+      const stream = await streamTo(path);
+      return { write: (bytes) => stream.write(bytes as BufferSource), close: () => stream.close() };
+    },
+    copy: async (from, to) => store(to, await fileAt(from)),
+    async move(from, to) {
+      const handle = (await handleAt(from)) as MovableHandle;
+      await handle.move(await parentOf(to, true), nameOf(to));
+      [from, to].forEach(forget);
+    },
+    async remove(path) {
+      forget(path);
+      await parentOf(path)
+        .then((folder) => folder.removeEntry(nameOf(path), { recursive: true }))
+        .catch(nullIfMissing);
+    },
+    async list(folder) {
+      const files: ListedFile[] = [];
+      const directory = await folderAt(folder.split('/')).catch(nullIfMissing);
+      for await (const [name, entry] of directory ?? []) {
+        const file = entry instanceof FileSystemFileHandle && (await entry.getFile().catch(nullIfMissing));
+        if (file) files.push({ path: `${folder}/${name}`, modifiedAt: file.lastModified });
+      }
+      return files;
+    },
+  };
+}
+
+export const documents: FileArea = areaAt('documents');
+
+export const cache: FileArea = areaAt('cache');
+
+export const freeBytes: FreeBytes = async () => {
+  const { quota, usage = 0 } = await navigator.storage.estimate();
+  return quota === undefined ? null : quota - usage;
+};
