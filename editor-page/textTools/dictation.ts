@@ -1,0 +1,70 @@
+import type { Editor } from '@tiptap/core';
+import type { Node } from '@tiptap/pm/model';
+import { Plugin, PluginKey, TextSelection, type Transaction } from '@tiptap/pm/state';
+import type { DictationCalls } from '../../src/document/bridge/textTools';
+import { attempt } from './attempt';
+
+/** The phrase that was written last, which the recognizer may still correct. */
+interface Phrase {
+  number: number;
+  from: number;
+  to: number;
+  written: string;
+  /** Given to each correction too, which makes the phrase one undo step. */
+  time: number;
+}
+
+const phraseKey = new PluginKey<Phrase | null>('phrase');
+
+const lastPhrase = new Plugin<Phrase | null>({
+  key: phraseKey,
+  state: {
+    init: () => null,
+    apply: (change, phrase) => change.getMeta(phraseKey) ?? (phrase && followed(phrase, change)),
+  },
+});
+
+/** Null once the user has edited the phrase, so that no correction overwrites what they typed. */
+function followed(phrase: Phrase, { mapping, doc }: Transaction): Phrase | null {
+  const [from, to] = [mapping.map(phrase.from), mapping.map(phrase.to, -1)];
+  const isIntact = to - from === phrase.written.length && doc.textBetween(from, to) === phrase.written;
+  return isIntact ? { ...phrase, from, to } : null;
+}
+
+/** An empty phrase after the selection, in a new paragraph if the cursor is beside a media block. */
+function begun(number: number, change: Transaction): Phrase {
+  const { $to } = change.selection;
+  const isInText = $to.parent.isTextblock;
+  if (!isInText) change.insert($to.pos, change.doc.type.schema.node('paragraph'));
+  const from = isInText ? $to.pos : $to.pos + 1;
+  change.setSelection(TextSelection.create(change.doc, from));
+  return { number, from, to: from, written: '', time: change.time };
+}
+
+/** Two characters that want a space between them. Chinese and Japanese never do. */
+const WORD_GAP = /^[^\s([“‘¿¡\u3000-\u9fff\uff00-\uffef][^\s.,;:!?)\]”’\u3000-\u9fff\uff00-\uffef]$/;
+
+function spacedOut(text: string, doc: Node, { from, to }: Phrase): string {
+  const gap = (pair: string): string => (WORD_GAP.test(pair) ? ' ' : '');
+  const [before, after] = [doc.textBetween(from - 1, from), doc.textBetween(to, to + 1)];
+  return gap(before + text.slice(0, 1)) + text + gap(text.slice(-1) + after);
+}
+
+/** Words go into the note as they are heard, so leaving in mid-sentence loses none of them. */
+export function dictationCalls(editor: Editor): DictationCalls {
+  editor.registerPlugin(lastPhrase);
+  return {
+    writePhrase: ({ number, text }) => {
+      const { state } = editor.view;
+      const change = state.tr;
+      const last = phraseKey.getState(state);
+      const phrase = last?.number === number ? last : begun(number, change);
+      const written = spacedOut(text, change.doc, phrase);
+      change
+        .insertText(written, phrase.from, phrase.to)
+        .setTime(phrase.time)
+        .setMeta(phraseKey, { ...phrase, to: phrase.from + written.length, written });
+      return attempt(editor, change.scrollIntoView());
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type { IsOffline } from './contract';
+
+export const isOffline: IsOffline = async () => !navigator.onLine;
