@@ -1,8 +1,11 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { webView } from 'react-native-webview';
 import { App } from '../../App';
 import type { Database } from '../../src/db/driver/contract';
 import { openDatabase } from '../../src/services/openDatabase';
+
+// Screens and the editor page are compiled when they are first shown.
+configure({ asyncUtilTimeout: 30_000 });
 
 /** Runs `work` on the faked phone's notebook, over a connection of its own. */
 export async function onPhoneNotebook<Result>(work: (db: Database) => Promise<Result>) {
