@@ -1,9 +1,11 @@
 import { isEqual } from 'es-toolkit/predicate';
+import { readAttachments } from '../../db/attachmentTable';
 import type { Database } from '../../db/driver/contract';
 import { eraseNotes, trashNote } from '../../db/noteFiling';
 import { writeNote, type NoteEdit } from '../../db/noteWrites';
 import { attachmentIdsOf, type DocNode } from '../../document/nodes';
 import type { Attachment } from '../../model/entities';
+import type { Media } from '../../model/media';
 import { oneAtATime } from '../../model/oneAtATime';
 
 const SAVE_AFTER_PAUSE_MS = 1000;
@@ -59,8 +61,21 @@ export class Draft {
   }
 
   /** Adds a row to the next write. Its file must already be in place. */
-  attach(attachment: Attachment): void {
-    this.unwrittenMedia = [...this.unwrittenMedia, attachment];
+  attach(media: Media): void {
+    this.unwrittenMedia = [...this.unwrittenMedia, { ...media, noteId: this.id }];
+  }
+
+  /** Gives a pasted block a row of its own, on the original's files. The next write waits for it. */
+  attachCopy(originalId: string, id: string): Promise<void> {
+    return this.inTurn(async () => {
+      const original = (await this.findMedia([originalId])).get(originalId);
+      if (original) this.attach({ ...original, id, removedAt: null });
+    });
+  }
+
+  /** The rows of these blocks by id, whether written yet or not. */
+  mediaOf(ids: string[]): Promise<Map<string, Attachment>> {
+    return this.inTurn(() => this.findMedia(ids));
   }
 
   /** Writes what changed. An empty note is never written over one that had content. */
@@ -93,6 +108,12 @@ export class Draft {
   cancelSave(): void {
     clearTimeout(this.timer);
     this.editedSince = undefined;
+  }
+
+  private async findMedia(ids: string[]): Promise<Map<string, Attachment>> {
+    const stored = await readAttachments(this.db, ids);
+    const unwritten = this.unwrittenMedia.filter(({ id }) => ids.includes(id));
+    return new Map([...stored, ...unwritten].map((row) => [row.id, row]));
   }
 
   private writeInTurn(isWanted: () => boolean): Promise<void> {

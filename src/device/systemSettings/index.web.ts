@@ -1,0 +1,4 @@
+import { Refusal } from '../../model/refusal';
+import type { OpenSystemSettings } from './contract';
+
+export const openSystemSettings: OpenSystemSettings = () => Promise.reject(new Refusal('settingsInBrowser'));

@@ -1,0 +1,109 @@
+import { cache, documents } from '../../device/files';
+import { newId } from '../../device/ids';
+import type { DecodedPicture, EncodedType } from '../../device/pictures/contract';
+import { LIMITS } from '../../model/limits';
+import { longestSide, shrunkTo, type Media, type Size } from '../../model/media';
+import { Refusal } from '../../model/refusal';
+import type { NameFile } from './files';
+
+/** A preview is as sharp as a phone's screen, and light enough to send to the editor page. */
+const PREVIEW = { pixels: 1440, bytes: 500_000 };
+
+/** How the formats that every WebView shows begin. A file's name and stated type are often wrong. */
+const SIGNATURES: [RegExp, string][] = [
+  [/^\xFF\xD8\xFF/, 'image/jpeg'],
+  [/^\x89PNG/, 'image/png'],
+  [/^GIF8/, 'image/gif'],
+  [/^RIFF.{4}WEBP/s, 'image/webp'],
+];
+
+type StoredPicture = Size & Pick<Media, 'localUri' | 'mimeType'>;
+
+async function shownTypeOf(path: string): Promise<string | undefined> {
+  const reader = await documents.openReader(path);
+  const start = String.fromCharCode(...(await reader.read(0, 12).finally(() => reader.close())));
+  return SIGNATURES.find(([signature]) => signature.test(start))?.[1];
+}
+
+/** PNG for the formats that may be transparent. */
+const encodingFor = (mimeType = ''): EncodedType =>
+  /png|gif|webp/.test(mimeType) ? 'image/png' : 'image/jpeg';
+
+const isOwnPreview = (size: Size, bytes: number): boolean =>
+  bytes <= PREVIEW.bytes && longestSide(size) <= LIMITS.downscaledImagePixels;
+
+async function withDecoded<Result>(
+  uri: string,
+  work: (picture: DecodedPicture) => Promise<Result>,
+): Promise<Result> {
+  const { decodePicture } = await import('../../device/pictures');
+  const picture = await decodePicture(uri).catch(() => Promise.reject(new Refusal('pictureUnreadable')));
+  return work(picture).finally(() => picture.release());
+}
+
+async function storeShrunk(
+  picture: DecodedPicture,
+  limit: number,
+  mimeType: EncodedType,
+  nameFile: NameFile,
+): Promise<StoredPicture> {
+  const size = shrunkTo(picture, limit);
+  const localUri = nameFile(mimeType);
+  await documents.takeIn(await picture.encode(size, mimeType), localUri, 'move');
+  return { ...size, localUri, mimeType };
+}
+
+/** Stores a preview of the picture at `uri`. The size returned is the picture's own. */
+export function storePreview(uri: string, nameFile: NameFile): Promise<Size & Pick<Media, 'thumbnailUri'>> {
+  return withDecoded(uri, async (picture) => {
+    const { localUri } = await storeShrunk(picture, PREVIEW.pixels, 'image/jpeg', nameFile);
+    return { width: picture.width, height: picture.height, thumbnailUri: localUri };
+  });
+}
+
+/** Turns a file that has just arrived into a picture that any WebView shows, within the size limit. */
+export async function settlePicture(
+  arrival: string,
+  nameFile: NameFile,
+): Promise<StoredPicture & Pick<Media, 'thumbnailUri'>> {
+  const bytes = (await documents.size(arrival)) ?? 0;
+  const mimeType = await shownTypeOf(arrival);
+  return withDecoded(await documents.address(arrival), async (picture) => {
+    const shrunk = (limit: number): Promise<StoredPicture> =>
+      storeShrunk(picture, limit, encodingFor(mimeType), nameFile);
+    const thumbnailUri = isOwnPreview(picture, bytes) ? null : (await shrunk(PREVIEW.pixels)).localUri;
+    const isTooLarge = bytes > LIMITS.fullSizeImageBytes;
+    if (isTooLarge || !mimeType) {
+      const converted = await shrunk(isTooLarge ? LIMITS.downscaledImagePixels : Infinity);
+      await documents.remove(arrival);
+      return { ...converted, thumbnailUri };
+    }
+    const localUri = nameFile(mimeType);
+    await documents.move(arrival, localUri);
+    return { width: picture.width, height: picture.height, localUri, mimeType, thumbnailUri };
+  });
+}
+
+/** For a picture that came from a backup without a preview. */
+function shrunkDataUri(address: string, mimeType: EncodedType): Promise<string> {
+  return withDecoded(address, async (picture) => {
+    const path = `preview-${newId()}`;
+    await cache.takeIn(await picture.encode(shrunkTo(picture, PREVIEW.pixels), mimeType), path, 'move');
+    return `data:${mimeType};base64,${await cache.readBase64(path).finally(() => cache.remove(path))}`;
+  });
+}
+
+/** A screen-sized picture of an image, drawing, signature or video, for a page that cannot reach files. */
+export async function previewDataUri(
+  media: Pick<Media, 'kind' | 'localUri' | 'thumbnailUri'>,
+): Promise<string> {
+  const { kind, localUri, thumbnailUri } = media;
+  const hasPreview = thumbnailUri !== null && (await documents.size(thumbnailUri)) !== null;
+  const path = hasPreview ? thumbnailUri : localUri;
+  const bytes = hasPreview || (kind !== 'video' && kind !== 'audio') ? await documents.size(path) : null;
+  if (bytes === null) throw new Refusal('mediaMissing');
+  const mimeType = await shownTypeOf(path);
+  return mimeType && (hasPreview || bytes <= PREVIEW.bytes)
+    ? `data:${mimeType};base64,${await documents.readBase64(path)}`
+    : shrunkDataUri(await documents.address(path), encodingFor(mimeType));
+}

@@ -1,0 +1,64 @@
+import { swapMediaFile, type MediaFile } from '../../db/attachmentTable';
+import type { Sql } from '../../db/driver/contract';
+import { documents } from '../../device/files';
+import { longestSide, longestSideAt720p, shrunkTo, type Media } from '../../model/media';
+import { Refusal } from '../../model/refusal';
+import { makingFiles, removeUnusedFiles, type NameFile } from './files';
+import { storePreview } from './pictures';
+
+/** A compressed copy that is shorter than its original by more than this has lost part of it. */
+const LENGTH_TOLERANCE_MS = 1000;
+
+/** A stored clip's length, size and thumbnail, as far as they can be read. The clip is kept without them. */
+export async function inspectVideo(path: string): Promise<Partial<Media>> {
+  const { clips } = await import('../../device/clips');
+  const uri = await documents.address(path);
+  const storeThumbnail = async (nameFile: NameFile): Promise<Partial<Media>> =>
+    storePreview(await clips.firstFrame(uri), nameFile);
+  // The thumbnail's size comes last, because it is the upright one.
+  return {
+    ...(await clips.measure(uri).catch(() => null)),
+    ...(await makingFiles(storeThumbnail).catch(() => null)),
+  };
+}
+
+/** Returns the paths of both the copy and the original, one of which is no longer needed. */
+async function swapForCompressed(
+  sql: Sql,
+  video: Media,
+  onProgress: (fraction: number) => void,
+  nameFile: NameFile,
+): Promise<string[]> {
+  const { clips } = await import('../../device/clips');
+  const uri = await documents.address(video.localUri);
+  const original = await clips.measure(uri);
+  const limit = longestSideAt720p(original);
+  const compressedUri = await clips.compress(uri, limit, onProgress);
+  if (compressedUri.endsWith(video.localUri) || compressedUri === uri) return [];
+
+  const localUri = nameFile('video/mp4');
+  await documents.takeIn(compressedUri, localUri, 'move');
+  const { durationMs } = await clips.measure(await documents.address(localUri));
+  if (durationMs < original.durationMs - LENGTH_TOLERANCE_MS) throw new Error('The copy was cut short');
+  const copy: MediaFile = {
+    ...shrunkTo({ width: video.width ?? original.width, height: video.height ?? original.height }, limit),
+    localUri,
+    mimeType: 'video/mp4',
+    sizeBytes: (await documents.size(localUri)) ?? 0,
+  };
+  if (copy.sizeBytes < video.sizeBytes || longestSide(original) > limit)
+    await swapMediaFile(sql, video.localUri, copy, Date.now());
+  return [localUri, video.localUri];
+}
+
+/** Compresses a video whose row is saved to at most 720p. After a failure or a kill, the note keeps the original. */
+export async function compressVideo(
+  sql: Sql,
+  video: Media,
+  onProgress: (fraction: number) => void = () => undefined,
+): Promise<void> {
+  const paths = await makingFiles((nameFile) => swapForCompressed(sql, video, onProgress, nameFile)).catch(
+    () => Promise.reject(new Refusal('compressionFailed')),
+  );
+  await removeUnusedFiles(sql, paths);
+}
