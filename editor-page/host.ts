@@ -9,7 +9,7 @@ export function tellHost<Type extends keyof PageEvents>(type: Type, payload: Pag
 export function answerCalls(calls: PageCalls): void {
   let lastSerial = 0;
   const answer = (event: Event): void => {
-    const call: Partial<PageCall> = JSON.parse((event as MessageEvent<string>).data).payload;
+    const call: Partial<PageCall> = JSON.parse((event as MessageEvent<string>).data).payload ?? {};
     const { serial = 0, name, argument } = call;
     // tentap's own messages have no serial, and Android delivers each message twice.
     if (!name || serial <= lastSerial) return;

@@ -14,6 +14,15 @@ export function bootEditorPage(onMessage: (data: string) => void, html = EDITOR_
       page.ReactNativeWebView = { postMessage: onMessage };
       Object.assign(page.Range.prototype, { getClientRects: () => [], getBoundingClientRect: () => NO_BOX });
       page.document.elementFromPoint = () => null;
+      // Without layout, everything is in view.
+      page.IntersectionObserver = class {
+        constructor(private readonly report) {}
+        observe(target) {
+          page.setTimeout(() => this.report([{ target, isIntersecting: true }]));
+        }
+        unobserve() {}
+        disconnect() {}
+      };
     },
   });
   return {

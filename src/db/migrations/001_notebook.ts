@@ -99,6 +99,7 @@ CREATE TABLE reminders (
 CREATE INDEX remindersByNote ON reminders (noteId);
 CREATE INDEX remindersByTodoItem ON reminders (todoItemId);
 CREATE INDEX remindersByTime ON reminders (fireAt);
+CREATE INDEX remindersScheduled ON reminders (repeat, fireAt) WHERE state = 'scheduled';
 
 CREATE TABLE goals (
   id TEXT PRIMARY KEY NOT NULL,
