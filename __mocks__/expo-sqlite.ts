@@ -6,14 +6,23 @@ import { phoneDisk } from '../__tests__/support/phoneDisk';
 const bound = (params: unknown[]) =>
   params.map((value) => (typeof value === 'string' ? value.split('\0', 1)[0] : value));
 
+export let defaultDatabaseDirectory: string;
+
 /** expo-sqlite's interface over real SQLite. */
 export async function openDatabaseAsync(name: string, { finalizeUnusedStatementsBeforeClosing = true } = {}) {
-  const sqlite = new Sqlite(join(phoneDisk.folder('document/SQLite'), name));
+  defaultDatabaseDirectory = phoneDisk.folder('document/SQLite');
+  // Phones do not run SQLite in the defensive mode that this library turns on.
+  const sqlite = new Sqlite(join(defaultDatabaseDirectory, name)).unsafeMode();
   sqlite.pragma('foreign_keys = OFF');
+  const announced = (statement: string) => {
+    phoneDisk.beforeStatement(statement);
+    return statement;
+  };
   return {
     getAllAsync: async (statement: string, params: unknown[]) => sqlite.prepare(statement).all(bound(params)),
-    runAsync: async (statement: string, params: unknown[]) => sqlite.prepare(statement).run(bound(params)),
-    execAsync: async (script: string) => void sqlite.exec(script),
+    runAsync: async (statement: string, params: unknown[]) =>
+      sqlite.prepare(announced(statement)).run(bound(params)),
+    execAsync: async (script: string) => void sqlite.exec(announced(script)),
     closeAsync: async () => {
       if (finalizeUnusedStatementsBeforeClosing)
         throw new Error('Closing this way crashes an app that used FTS5');

@@ -13,6 +13,8 @@ const untouched = () => ({
   freeBytes: 64e9 as number | null,
   /** Called before each change to a file or folder. Throw from it to make that change fail. */
   beforeChange: (_action: 'create' | 'write' | 'copy' | 'move' | 'delete', _path: string): void => undefined,
+  /** Likewise before each SQL statement that is not a query. */
+  beforeStatement: (_statement: string): void => undefined,
   /** The URI that the folder picker answers with. Null is a user who cancels. */
   pickedFolder: `${PROVIDER}/` as string | null,
 });

@@ -7,7 +7,15 @@ import { creationMark } from '../device/creationMark';
 import type { NoteSummary } from '../model/noteSummary';
 import type { Settings } from '../model/settings';
 
-const DATABASE_NAME = 'notebook.db';
+/** A restore over a database that will not open leaves that file alone, and starts the next generation. */
+export const notebookName = (generation: number): string =>
+  generation === 1 ? 'notebook' : `notebook-${generation}`;
+
+export function currentGeneration(): number {
+  let generation = 1;
+  while (creationMark.isSet(notebookName(generation + 1))) generation++;
+  return generation;
+}
 
 export interface OpenedDatabase {
   db: Database;
@@ -17,10 +25,11 @@ export interface OpenedDatabase {
 
 /** Opens the database and reads what Home shows first, so that a damaged file never looks like an empty one. */
 export async function openDatabase(): Promise<OpenedDatabase> {
-  const wasCreated = creationMark.isSet();
-  const db = await prepareNotebook(await openConnection(DATABASE_NAME), wasCreated);
+  const name = notebookName(currentGeneration());
+  const wasCreated = creationMark.isSet(name);
+  const db = await prepareNotebook(await openConnection(`${name}.db`), wasCreated);
   try {
-    if (!wasCreated) creationMark.set();
+    if (!wasCreated) creationMark.set(name);
     return { db, settings: await readSettings(db), firstNotes: await listNotes(db) };
   } catch (error) {
     await db.close();

@@ -18,6 +18,17 @@ export interface Connection extends Sql {
 /** Opens the database file of that name, creating it when there is none. */
 export type OpenConnection = (name: string) => Promise<Connection>;
 
+/** The database files, by the names that `OpenConnection` takes. */
+export interface DatabaseFiles {
+  /** What `ATTACH` needs to open one. */
+  pathOf(name: string): string;
+  /** Removes a closed database with its logs. A missing one is no error. */
+  remove(name: string): Promise<void>;
+}
+
+export const filesOfDatabase = (name: string): string[] =>
+  ['-wal', '-shm', '-journal', ''].map((ending) => name + ending);
+
 /** A connection whose calls run one at a time, in the order they were made. */
 export interface Database extends Connection {
   /**

@@ -1,5 +1,6 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-import type { OpenConnection } from './contract';
+import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
+import { documents } from '../../device/files';
+import { filesOfDatabase, type DatabaseFiles, type OpenConnection } from './contract';
 
 export const openConnection: OpenConnection = async (name) => {
   // By default expo-sqlite frees FTS5's own statements on close, and FTS5 then frees them again.
@@ -10,4 +11,12 @@ export const openConnection: OpenConnection = async (name) => {
     exec: (script) => sqlite.execAsync(script),
     close: () => sqlite.closeAsync(),
   };
+};
+
+export const databaseFiles: DatabaseFiles = {
+  pathOf: (name) => `${defaultDatabaseDirectory}/${name}`,
+  // expo-sqlite's own call leaves the logs, which SQLite would apply to the next database of that name.
+  async remove(name) {
+    for (const file of filesOfDatabase(name)) await documents.remove(`SQLite/${file}`);
+  },
 };

@@ -1,11 +1,13 @@
 import { wrap, type Remote } from 'comlink';
 import { Refusal } from '../../model/refusal';
-import type { Connection, OpenConnection } from './contract';
+import type { Connection, DatabaseFiles, OpenConnection } from './contract';
 import type { SqliteWorker } from './sqlite.worker';
 
 let sqlite: Remote<SqliteWorker> | undefined;
 
-async function openInNewWorker(name: string): Promise<Remote<Connection>> {
+/** Starts the worker if none is running. One whose first call fails is ended, so that a retry starts afresh. */
+async function inWorker<Result>(call: (remote: Remote<SqliteWorker>) => Promise<Result>): Promise<Result> {
+  if (sqlite) return call(sqlite);
   const worker = new Worker('/sqlite/worker.js', { type: 'module' });
   const remote = wrap<SqliteWorker>(worker);
   const crashed = new Promise<never>((_, reject) => {
@@ -13,10 +15,10 @@ async function openInNewWorker(name: string): Promise<Remote<Connection>> {
   });
   try {
     if (!(await Promise.race([remote.claimStorage(), crashed]))) throw new Refusal('databaseInOtherTab');
-    const connection = await remote.open(name);
+    const result = await call(remote);
     sqlite = remote;
     void navigator.storage.persist();
-    return connection;
+    return result;
   } catch (error) {
     worker.terminate();
     throw error;
@@ -24,4 +26,9 @@ async function openInNewWorker(name: string): Promise<Remote<Connection>> {
 }
 
 export const openConnection: OpenConnection = async (name) =>
-  (await (sqlite ? sqlite.open(name) : openInNewWorker(name))) as Connection;
+  (await inWorker((remote) => remote.open(name))) as Connection;
+
+export const databaseFiles: DatabaseFiles = {
+  pathOf: (name) => `/${name}`,
+  remove: (name) => inWorker((remote) => remote.remove(name)),
+};

@@ -1,15 +1,16 @@
 import loadSqlite, { type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import { expose, proxy, type ProxyMarked } from 'comlink';
-import type { Connection, SqlValue } from './contract';
+import { filesOfDatabase, type Connection, type SqlValue } from './contract';
 
 /** Long enough for a page that is reloading to let go. */
 const LOCK_WAIT_MS = 2000;
+/** Room in the pool for a database, a scratch database and their logs. */
+const SPARE_FILES = 6;
 
 // When sqlite-wasm cannot open its pool of files, for any reason, it deletes them. Nothing else here deletes any.
 FileSystemDirectoryHandle.prototype.removeEntry = async () => undefined;
 
 const sqlite = loadSqlite();
-let pool: SAHPoolUtil | undefined;
 
 /** Whether this tab got the storage, which it then holds until it closes. */
 function claimStorage(): Promise<boolean> {
@@ -21,8 +22,19 @@ function claimStorage(): Promise<boolean> {
   });
 }
 
+async function openPool(): Promise<SAHPoolUtil> {
+  const pool = await (await sqlite).installOpfsSAHPoolVfs({ initialCapacity: 12 });
+  await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILES);
+  return pool;
+}
+
+async function remove(name: string): Promise<void> {
+  const pool = await openPool();
+  for (const file of filesOfDatabase(name)) pool.unlink(`/${file}`);
+}
+
 async function open(name: string): Promise<Connection & ProxyMarked> {
-  pool ??= await (await sqlite).installOpfsSAHPoolVfs({ initialCapacity: 12 });
+  const pool = await openPool();
   const db = new pool.OpfsSAHPoolDb(`/${name}`);
   // The pool has no shared memory, without which WAL needs an exclusive lock.
   db.exec('PRAGMA locking_mode = EXCLUSIVE');
@@ -37,7 +49,7 @@ async function open(name: string): Promise<Connection & ProxyMarked> {
   });
 }
 
-const sqliteWorker = { claimStorage, open };
+const sqliteWorker = { claimStorage, open, remove };
 export type SqliteWorker = typeof sqliteWorker;
 
 expose(sqliteWorker);

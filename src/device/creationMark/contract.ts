@@ -1,5 +1,6 @@
-/** A record, kept outside the database, that the database has been created. */
+/** A record, kept outside a database, that the database of that name has been created. */
 export interface CreationMark {
-  isSet(): boolean;
-  set(): void;
+  isSet(name: string): boolean;
+  /** Takes effect in one step. */
+  set(name: string): void;
 }

@@ -1,9 +1,9 @@
 import { File, Paths } from 'expo-file-system';
 import type { CreationMark } from './contract';
 
-const markFile = (): File => new File(Paths.document, 'notebook.created');
+const markFile = (name: string): File => new File(Paths.document, `${name}.created`);
 
 export const creationMark: CreationMark = {
-  isSet: () => markFile().exists,
-  set: () => markFile().create(),
+  isSet: (name) => markFile(name).exists,
+  set: (name) => markFile(name).create(),
 };

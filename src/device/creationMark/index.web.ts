@@ -1,8 +1,6 @@
 import type { CreationMark } from './contract';
 
-const KEY = 'notebook.created';
-
 export const creationMark: CreationMark = {
-  isSet: () => localStorage.getItem(KEY) !== null,
-  set: () => localStorage.setItem(KEY, 'yes'),
+  isSet: (name) => localStorage.getItem(`${name}.created`) !== null,
+  set: (name) => localStorage.setItem(`${name}.created`, 'yes'),
 };

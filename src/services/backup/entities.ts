@@ -37,7 +37,7 @@ export type ListName = keyof BackupEntities;
 const text = z.string().overwrite(storable);
 const id = text.min(1);
 const day = z.iso.date('Expected a day such as 2026-03-31');
-const instant = z.iso
+export const instant = z.iso
   .datetime({ offset: true, local: true, error: 'Expected a time such as 2026-03-31T09:30:00Z' })
   .transform((iso) => Date.parse(iso));
 

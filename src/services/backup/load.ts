@@ -1,4 +1,5 @@
 import { chunk } from 'es-toolkit/array';
+import { mapValues } from 'es-toolkit/object';
 import { z } from 'zod';
 import type { Database, Sql } from '../../db/driver/contract';
 import { importNotes, importTransaction } from '../../db/noteWrites';
@@ -36,30 +37,39 @@ export function storeEntities<Name extends ListName>(
     : upsertRows<{ id: string }>(tx, name, entities);
 }
 
-/** Refuses an entity whose note, list, item or goal is not there. Call it once everything is stored. */
-export async function checkReferences(tx: Sql): Promise<void> {
-  const [broken] = await tx.all<{ table: string; rowid: number; parent: string }>(
-    'SELECT * FROM pragma_foreign_key_check LIMIT 1',
-  );
-  if (!broken) return;
-  const [entity] = await tx.all<{ id: string }>(`SELECT id FROM ${broken.table} WHERE rowid = ?`, [
-    broken.rowid,
-  ]);
-  throw new InvalidData(
-    `${broken.table}: "${entity?.id}" belongs to something that is not in ${broken.parent}`,
-  );
-}
+/** The fields that name what an entity belongs to, each with the list in which that must be. */
+const OWNERS = Object.entries<ListName>({
+  noteId: 'notes',
+  listId: 'todoLists',
+  todoItemId: 'todoItems',
+  goalId: 'goals',
+});
 
-async function loadList(tx: Sql, name: ListName, list: unknown, now: Instant): Promise<void> {
-  const ids = new Set<string>();
-  const read = (item: unknown): BackupEntities[ListName] => {
+/** Checks the items of one `data.json`, which may arrive in any order. It holds on to nothing but their ids. */
+export class EntityChecker {
+  private readonly ids = mapValues(ENTITY_SCHEMAS, () => new Set<string>());
+  private readonly awaited: { name: ListName; id: string; ownerList: ListName; ownerId: string }[] = [];
+
+  read(name: ListName, item: unknown): BackupEntities[ListName] {
+    const ids = this.ids[name];
     const entity = checked<BackupEntities[ListName]>(ENTITY_SCHEMAS[name], item, [name, ids.size]);
-    if (ids.has(entity.id)) throw new InvalidData(`${name}[${ids.size}].id: "${entity.id}" is used twice`);
-    ids.add(entity.id);
+    const { id } = entity;
+    if (ids.has(id)) throw new InvalidData(`${name}[${ids.size}].id: "${id}" is used twice`);
+    ids.add(id);
+    for (const [field, ownerList] of OWNERS) {
+      const ownerId: string | null | undefined = Reflect.get(entity, field);
+      if (ownerId && !this.ids[ownerList].has(ownerId)) this.awaited.push({ name, id, ownerList, ownerId });
+    }
     return entity;
-  };
-  for (const batch of chunk(checked(z.array(z.unknown()), list, [name]), BATCH_SIZE)) {
-    await storeEntities(tx, name, batch.map(read), now);
+  }
+
+  /** Refuses an entity whose note, list, item or goal never came, and returns the length of each list. */
+  finish(): Record<ListName, number> {
+    const stray = this.awaited.find(({ ownerList, ownerId }) => !this.ids[ownerList].has(ownerId));
+    if (!stray) return mapValues(this.ids, ({ size }) => size);
+    throw new InvalidData(
+      `${stray.name}: "${stray.id}" belongs to something that is not in ${stray.ownerList}`,
+    );
   }
 }
 
@@ -71,8 +81,14 @@ export async function loadBackupData(db: Database, json: unknown, now: Instant):
     throw new InvalidData('Expected lists such as "notes", and found none');
   }
   await importTransaction(db, async (tx) => {
-    for (const name of LIST_NAMES) await loadList(tx, name, data[name] ?? [], now);
+    const checker = new EntityChecker();
+    for (const name of LIST_NAMES) {
+      for (const batch of chunk(checked(z.array(z.unknown()), data[name] ?? [], [name]), BATCH_SIZE)) {
+        const entities = batch.map((item) => checker.read(name, item));
+        await storeEntities(tx, name, entities, now);
+      }
+    }
     await writeSettings(tx, checked(SETTINGS_SCHEMA, data.settings ?? {}, ['settings']));
-    await checkReferences(tx);
+    checker.finish();
   });
 }

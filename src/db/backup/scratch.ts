@@ -1,0 +1,60 @@
+import type { Sql } from '../driver/contract';
+import { databaseFiles } from '../driver/open';
+
+const SCRATCH = 'scratch.db';
+const BATCH_ROWS = 500;
+const BATCH_BYTES = 500_000;
+
+export const removeScratch = (): Promise<void> => databaseFiles.remove(SCRATCH);
+
+/** Runs `work` with a second database attached as `scratch`, for more rows than memory should hold. */
+export async function withScratch<Result>(sql: Sql, work: () => Promise<Result>): Promise<Result> {
+  await sql.run('ATTACH ? AS scratch', [databaseFiles.pathOf(SCRATCH)]);
+  try {
+    await sql.exec(`
+      PRAGMA scratch.journal_mode = MEMORY; PRAGMA scratch.synchronous = OFF; PRAGMA scratch.cache_size = -2000`);
+    return await work();
+  } finally {
+    await sql.exec('DETACH scratch');
+  }
+}
+
+/**
+ * Visits a scratch table in batches that stay small however long its rows are, by its column `bytes`.
+ * `condition` knows a row as `item`.
+ */
+export async function eachBatch<Row>(
+  sql: Sql,
+  table: string,
+  condition: string,
+  visit: (rows: Row[], bytes: number) => Promise<void>,
+): Promise<void> {
+  for (let after = 0; ;) {
+    const [span] = await sql.all<{ last: number | null; bytes: number }>(
+      `SELECT max(place) AS last, sum(bytes) AS bytes FROM (
+         SELECT *, sum(bytes) OVER (ORDER BY place) - bytes AS bytesBefore FROM (
+           SELECT rowid AS place, bytes FROM scratch.${table}
+           WHERE rowid > CAST(? AS INTEGER) ORDER BY rowid LIMIT ${BATCH_ROWS}))
+       WHERE bytesBefore < ${BATCH_BYTES}`,
+      [after],
+    );
+    if (!span?.last) return;
+    const rows = await sql.all<Row>(
+      `SELECT * FROM scratch.${table} AS item
+       WHERE rowid > CAST(? AS INTEGER) AND rowid <= CAST(? AS INTEGER) AND ${condition} ORDER BY rowid`,
+      [after, span.last],
+    );
+    await visit(rows, span.bytes);
+    after = span.last;
+  }
+}
+
+export interface TableSize {
+  count: number;
+  bytes: number;
+}
+
+export async function sizeOf(sql: Sql, table: string): Promise<TableSize> {
+  const [size] = await sql.all(`SELECT count(*) AS count, total(bytes) AS bytes FROM scratch.${table}`);
+  return size as TableSize;
+}
