@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { outOfReach } from '../components/access';
+import { useIncomingShares } from '../hooks/useIncomingShares';
 import { useLagging } from '../hooks/useLagging';
 import { useUpkeep } from '../hooks/useUpkeep';
 import { Editor } from '../screens/Editor';
@@ -23,6 +24,7 @@ export function Workspace(): ReactNode {
   const hasSlidIn = useLagging(isShown, motionMs) && isShown;
   const isHomePainted = useLagging(true, HOME_FIRST_MS, false);
   useUpkeep();
+  useIncomingShares();
   useEffect(() => (isShown ? () => void KeyboardController.dismiss() : undefined), [isShown]);
 
   return (

@@ -9,7 +9,9 @@ import { MatchBar } from '../components/editor/MatchBar';
 import { NoteBody } from '../components/editor/NoteBody';
 import { SaveStatus } from '../components/editor/SaveStatus';
 import { TitleField } from '../components/editor/TitleField';
+import { SilenceBanner } from '../components/reminders/SilenceBanner';
 import { ScreenFrame } from '../components/ScreenFrame';
+import { VoiceToolBar } from '../components/textTools/VoiceToolBar';
 import { useBackButton } from '../hooks/useBackButton';
 import { leaveEditor, useEditorGuards } from '../hooks/useEditing';
 import { useEditorState, useNotebook } from '../store/notebook';
@@ -32,9 +34,11 @@ export const Editor = memo(function Editor(): ReactNode {
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
         <EditorHeader />
         <SaveStatus />
+        <SilenceBanner isInEditor />
         <TitleField />
         <NoteBody />
         <MatchBar />
+        <VoiceToolBar />
         <FormatBar />
       </KeyboardAvoidingView>
       <SystemBack />

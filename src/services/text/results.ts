@@ -22,6 +22,11 @@ export function bulletListOf(points: string[]): DocNode {
   };
 }
 
+/** The folder of the open note, for a note that is made from it. */
+export async function openFolderId(db: Database, { draft }: EditorSession): Promise<string | null> {
+  return (draft && (await readFiling(db, draft.id)))?.folderId ?? null;
+}
+
 /** The old words go to Trash first, as a note of their own, so that a bad translation cannot destroy them. */
 export async function replaceKeepingCopy(
   db: Database,
@@ -30,8 +35,11 @@ export async function replaceKeepingCopy(
   text: string,
 ): Promise<void> {
   const id = newId();
-  const filing = editor.draft && (await readFiling(db, editor.draft.id));
-  await writeNote(db, { id, title: '', body: source.body, folderId: filing?.folderId }, Date.now());
+  await writeNote(
+    db,
+    { id, title: '', body: source.body, folderId: await openFolderId(db, editor) },
+    Date.now(),
+  );
   await trashNote(db, id, Date.now());
   await edited(editor.page.call('replaceSource', { source, text }));
 }

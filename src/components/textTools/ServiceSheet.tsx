@@ -1,0 +1,130 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import type { SourceText } from '../../document/bridge/textTools';
+import { explainFailure } from '../../i18n/failures';
+import { LIMITS } from '../../model/limits';
+import { copyText } from '../../store/clipboard';
+import { showFailure } from '../../store/notices';
+import { usePalette } from '../../theme/themes';
+import { useAnnouncement } from '../access';
+import { BottomSheet } from '../BottomSheet';
+import { StatusStrip } from '../StatusStrip';
+import { WordButton } from '../WordButton';
+
+export interface SourceSheetProps {
+  source: SourceText;
+  onClose: () => void;
+}
+
+interface ResultUse {
+  label: string;
+  apply: (lines: string[]) => Promise<void>;
+}
+
+interface ServiceSheetProps extends SourceSheetProps {
+  /** Also the label of the button that sends the request. */
+  title: string;
+  request: UseMutationResult<string[], Error, void>;
+  resultLabel: string;
+  /** Goes before each line that is shown or copied. */
+  bullet?: string;
+  /** Shown after Copy. The last is the main one. */
+  uses: ResultUse[];
+  /** The request's options. */
+  children: ReactNode;
+}
+
+function Passage({ label, text, lines }: { label: string; text: string; lines?: number }): ReactNode {
+  const palette = usePalette();
+  return (
+    <View style={styles.passage}>
+      <Text variant="labelLarge" style={{ color: palette.onSurfaceVariant }}>
+        {label}
+      </Text>
+      <View style={[styles.box, { backgroundColor: palette.surfaceVariant }]}>
+        <Text variant="bodyMedium" numberOfLines={lines}>
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** What Translate and Summarize share. An answer only ever fills the sheet: the note changes when a button says so. */
+export function ServiceSheet({
+  title,
+  source,
+  request,
+  resultLabel,
+  bullet = '',
+  uses,
+  onClose,
+  children,
+}: ServiceSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { data: lines, error, isPending } = request;
+  const isApplying = useRef(false);
+  useAnnouncement(lines && resultLabel);
+
+  const choose = async ({ apply }: ResultUse): Promise<void> => {
+    if (!lines || isApplying.current) return;
+    isApplying.current = true;
+    await apply(lines).then(onClose, showFailure);
+    isApplying.current = false;
+  };
+  const result = lines?.map((line) => bullet + line).join('\n');
+  const buttons = result ? (
+    <>
+      <WordButton label={t('common.copy')} onPress={() => copyText(result)} />
+      {uses.map((use) => (
+        <WordButton
+          key={use.label}
+          mode={use === uses.at(-1) ? 'contained' : 'text'}
+          label={use.label}
+          onPress={() => choose(use)}
+        />
+      ))}
+    </>
+  ) : (
+    <>
+      <WordButton label={t('common.cancel')} onPress={onClose} />
+      <WordButton
+        mode="contained"
+        label={title}
+        loading={isPending}
+        disabled={isPending}
+        onPress={request.mutate}
+      />
+    </>
+  );
+  return (
+    <BottomSheet title={title} onClose={onClose} buttons={buttons}>
+      <View style={styles.strips}>
+        {error && <StatusStrip tone="error" title={explainFailure(error)} />}
+        {source.isTrimmed && (
+          <StatusStrip
+            tone="warning"
+            title={t('textService.trimmed', { limit: LIMITS.textServiceCharacters })}
+            hint={t('textService.trimmedHint')}
+          />
+        )}
+      </View>
+      <Passage
+        label={t(source.isSelection ? 'textService.selection' : 'textService.wholeNote')}
+        text={source.text}
+        lines={4}
+      />
+      {children}
+      <View aria-live="polite">{result ? <Passage label={resultLabel} text={result} /> : null}</View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  strips: { borderRadius: 8, overflow: 'hidden' },
+  passage: { gap: 4, marginVertical: 6 },
+  box: { padding: 12, borderRadius: 8 },
+});

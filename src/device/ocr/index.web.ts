@@ -1,0 +1,3 @@
+import type { RecognizeText } from './contract';
+
+export const recognizeText: RecognizeText = null;

@@ -1,0 +1,47 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { Script } from '../device/ocr/contract';
+import type { PictureSource } from '../device/picturePicker';
+import { i18n } from '../i18n';
+import { scanPicture } from '../services/scan';
+import { showFailure } from '../store/notices';
+import { choosePictures } from '../store/pictureChoice';
+import { askUser } from '../store/questions';
+
+export interface ScanProgress {
+  /** What the last picture held, or null before the first. */
+  found: string | null;
+  /** That text with the user's corrections. */
+  text: string;
+  setText: (text: string) => void;
+  isEdited: boolean;
+  isBusy: boolean;
+  scan: (request: { source: PictureSource; script: Script }) => void;
+}
+
+export function mayDropCorrections(): Promise<boolean> {
+  return askUser({
+    title: i18n.t('common.discardQuestion'),
+    hint: i18n.t('common.discardHint'),
+    action: i18n.t('common.discard'),
+  });
+}
+
+/** A cancelled, denied or failed scan leaves the earlier text as it was. */
+export function useScan(): ScanProgress {
+  const [found, setFound] = useState<string | null>(null);
+  const [text, setText] = useState('');
+  const isEdited = text !== (found ?? '');
+  const { mutate, isPending } = useMutation({
+    mutationFn: async ({ source, script }: Parameters<ScanProgress['scan']>[0]) => {
+      if (isEdited && !(await mayDropCorrections())) return;
+      const [picture] = await choosePictures(source, 'one');
+      if (!picture) return;
+      const recognized = await scanPicture(picture, script);
+      setFound(recognized);
+      setText(recognized);
+    },
+    onError: showFailure,
+  });
+  return { found, text, setText, isEdited, isBusy: isPending, scan: mutate };
+}
