@@ -11,7 +11,7 @@ function formatLocal(instant: Instant, options: Intl.DateTimeFormatOptions): str
   const key = JSON.stringify([options, year]);
   const format =
     formats.get(key) ??
-    new Intl.DateTimeFormat(getLocales()[0].languageTag, { ...options, year, timeZone: 'UTC' });
+    new Intl.DateTimeFormat(getLocales()[0].languageTag, { year, ...options, timeZone: 'UTC' });
   formats.set(key, format);
   return format.format(instant - local.getTimezoneOffset() * 60_000);
 }
@@ -19,6 +19,21 @@ function formatLocal(instant: Instant, options: Intl.DateTimeFormatOptions): str
 /** "Mar 4", with the year unless it is this one. */
 export function dayLabel(day: Day): string {
   return formatLocal(dayStart(day), { month: 'short', day: 'numeric' });
+}
+
+/** "Thursday, March 4", with the year unless it is this one. */
+export function fullDayLabel(day: Day): string {
+  return formatLocal(dayStart(day), { weekday: 'long', month: 'long', day: 'numeric' });
+}
+
+/** "Thu". */
+export function weekdayLabel(day: Day): string {
+  return formatLocal(dayStart(day), { weekday: 'short' });
+}
+
+/** "March 2027". */
+export function monthLabel(day: Day): string {
+  return formatLocal(dayStart(day), { month: 'long', year: 'numeric' });
 }
 
 /** "Mar 4, 9:30 AM". */
