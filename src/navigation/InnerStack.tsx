@@ -1,26 +1,72 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, memo, Suspense, type ReactNode } from 'react';
+import { BottomBar, type Section } from '../components/BottomBar';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { useLagging } from '../hooks/useLagging';
 import { Folders } from '../screens/Folders';
 import { Home } from '../screens/Home';
 import { Search } from '../screens/Search';
 import { Trash } from '../screens/Trash';
 import { useMotionMs } from '../theme/motion';
-import type { InnerRoutes } from './routes';
+import type { InnerRoutes, InnerScreen } from './routes';
 
+const Calendar = lazy(() => import('../screens/Calendar'));
+const Plans = lazy(() => import('../screens/Plans'));
 const Settings = lazy(() => import('../screens/Settings'));
+const TodoList = lazy(() => import('../screens/TodoList'));
+const ReminderWatch = lazy(() => import('./ReminderWatch'));
 
-const { Navigator, Screen } = createNativeStackNavigator<InnerRoutes>();
+/** Time for Home to paint before the notification library loads. */
+const HOME_FIRST_MS = 50;
+
+const { Group, Navigator, Screen } = createNativeStackNavigator<InnerRoutes>();
+
+/** A screen of the bottom bar. The others lie directly over Home, so Back leads there from any of them. */
+function SectionFrame({
+  route,
+  navigation,
+  children,
+}: InnerScreen<keyof InnerRoutes> & { children: ReactNode }): ReactNode {
+  const goTo = (section: Section): void => {
+    if (section === 'Home') navigation.popToTop();
+    else if (route.name === 'Home') navigation.navigate(section);
+    else navigation.replace(section);
+  };
+  return (
+    <ScreenFrame bottomBar={<BottomBar current={route.name} onChoose={goTo} />}>
+      <Suspense>{children}</Suspense>
+    </ScreenFrame>
+  );
+}
+
+function Reminders(): ReactNode {
+  return <Suspense>{useLagging(true, HOME_FIRST_MS, false) && <ReminderWatch />}</Suspense>;
+}
 
 export const InnerStack = memo(function InnerStack(): ReactNode {
   const motionMs = useMotionMs();
   const inPlace = { animation: motionMs ? 'fade' : 'none', animationDuration: motionMs } as const;
   return (
-    <Navigator screenOptions={{ headerShown: false, animation: motionMs ? 'default' : 'none' }} screenLayout={({ children }) => <Suspense>{children}</Suspense>}>
-      <Screen name="Home" component={Home} />
-      <Screen name="Search" component={Search} options={inPlace} />
-      <Screen name="Folders" component={Folders} />
-      <Screen name="Trash" component={Trash} />
-      <Screen name="Settings" component={Settings} />
-    </Navigator>
+    <>
+      <Navigator
+        screenOptions={{ headerShown: false, animation: motionMs ? 'default' : 'none' }}
+        screenLayout={({ children }) => <Suspense>{children}</Suspense>}
+      >
+        <Group
+          screenOptions={{ ...inPlace, gestureEnabled: false }}
+          screenLayout={(screen) => <SectionFrame {...screen} />}
+        >
+          <Screen name="Home" component={Home} />
+          <Screen name="Calendar" component={Calendar} />
+          <Screen name="Plans" component={Plans} />
+        </Group>
+        <Screen name="Search" component={Search} options={inPlace} />
+        <Screen name="Folders" component={Folders} />
+        <Screen name="Trash" component={Trash} />
+        <Screen name="Settings" component={Settings} />
+        <Screen name="TodoList" component={TodoList} getId={({ params }) => params.id} />
+      </Navigator>
+      <Reminders />
+    </>
   );
 });

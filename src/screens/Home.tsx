@@ -9,7 +9,7 @@ import { NoteActions } from '../components/notes/NoteActions';
 import { NotePreview } from '../components/notes/NotePreview';
 import { PagedList } from '../components/PagedList';
 import { GroupLabel } from '../components/Panel';
-import { ScreenFrame } from '../components/ScreenFrame';
+import { SilenceBanner } from '../components/reminders/SilenceBanner';
 import { useNoteOpener } from '../hooks/useEditing';
 import { useFolders } from '../hooks/useFolders';
 import { useHomeNotes } from '../hooks/useHomeNotes';
@@ -51,7 +51,7 @@ export function Home({ navigation }: InnerScreen<'Home'>): ReactNode {
       <EmptyNotice icon="folder-outline" title={t('home.emptyFolder')} hint={t('home.emptyFolderHint')} />
     );
   return (
-    <ScreenFrame>
+    <>
       <HomeHeader
         onSearch={() => navigation.navigate('Search')}
         menu={[
@@ -64,10 +64,11 @@ export function Home({ navigation }: InnerScreen<'Home'>): ReactNode {
           { icon: 'cog-outline', label: t('settings.title'), onPress: () => navigation.navigate('Settings') },
         ]}
       />
+      <SilenceBanner />
       <FolderChips folders={folders ?? []} chosen={folderId} onChoose={setChip} />
       <PagedList pages={notes} subject={folderId} renderItem={renderRow} whenEmpty={whenEmpty} />
       <NewNoteMenu folderId={folderId} />
       <NoteActions note={notes.items?.find(({ id }) => id === heldId)} onClose={() => setHeldId(undefined)} />
-    </ScreenFrame>
+    </>
   );
 }

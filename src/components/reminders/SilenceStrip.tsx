@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askToNotify, useReminder } from '../../hooks/useReminders';
 import { showFailure } from '../../store/notices';
+import { showSystemSettings } from '../../store/permissions';
 import { StatusStrip } from '../StatusStrip';
 import { WordButton } from '../WordButton';
 
@@ -10,7 +11,7 @@ function Strip(): ReactNode {
   const { t } = useTranslation();
   const cache = useQueryClient();
   const turnOn = async (): Promise<void> => {
-    await askToNotify(cache);
+    if (!(await askToNotify(cache))) showSystemSettings();
   };
   return (
     <StatusStrip tone="warning" title={t('reminder.notificationsOff')}>

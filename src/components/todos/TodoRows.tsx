@@ -1,0 +1,111 @@
+import { lazy, Suspense, useCallback, useMemo, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type FlatList } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
+import type { ListedItem } from '../../db/todoItemTable';
+import { useArranging, useItemRemoval } from '../../hooks/useTodos';
+import { useMotionMs } from '../../theme/motion';
+import { MenuSheet, type MenuEntry } from '../MenuSheet';
+import { ItemForm } from './ItemForm';
+import { nudge, TodoRow } from './TodoRow';
+
+const ReminderSheet = lazy(() => import('../reminders/ReminderSheet'));
+
+const idOf = ({ id }: ListedItem): string => id;
+
+interface OpenSheet {
+  name: 'options' | 'form' | 'reminder';
+  id: string;
+}
+
+interface TodoRowsProps {
+  ref: Ref<FlatList<ListedItem>>;
+  listId: string;
+  items: ListedItem[];
+  onResize: (height: number) => void;
+}
+
+/** A list's items, and the sheets that they lead to. */
+export function TodoRows({ ref, listId, items, onResize }: TodoRowsProps): ReactNode {
+  const { t } = useTranslation();
+  const motionMs = useMotionMs();
+  const { tick, move } = useArranging(listId);
+  const removal = useItemRemoval();
+  const [sheet, setSheet] = useState<OpenSheet>();
+  // A sideways swipe is left to the system's Back.
+  const upAndDown = useMemo(() => Gesture.Pan().activeOffsetY([-5, 5]), []);
+
+  const showForm = useCallback((id: string) => setSheet({ name: 'form', id }), []);
+  const showOptions = useCallback((id: string) => setSheet({ name: 'options', id }), []);
+  const renderRow = useCallback(
+    ({ item }: { item: ListedItem }) => (
+      <TodoRow item={item} onTick={tick} onEdit={showForm} onOptions={showOptions} />
+    ),
+    [tick, showForm, showOptions],
+  );
+  const drop = ({ from, to }: ReorderableListReorderEvent): void => {
+    if (items[from]) move(items[from], to);
+    nudge('Medium');
+  };
+
+  const index = sheet ? items.findIndex(({ id }) => id === sheet.id) : -1;
+  const chosen = items[index];
+  const close = (): void => setSheet(undefined);
+  const optionsOf = (item: ListedItem): MenuEntry[] => {
+    const { id, done } = item;
+    const entries: (MenuEntry | false)[] = [
+      { icon: 'pencil-outline', label: t('todos.edit'), onPress: () => showForm(id) },
+      { icon: 'calendar-blank-outline', label: t('todos.dueDate'), onPress: () => showForm(id) },
+      !done && {
+        icon: 'bell-outline',
+        label: t('todos.remindMe'),
+        onPress: () => setSheet({ name: 'reminder', id }),
+      },
+      index > 0 && { icon: 'arrow-up', label: t('todos.moveUp'), onPress: () => move(item, index - 1) },
+      index < items.length - 1 && {
+        icon: 'arrow-down',
+        label: t('todos.moveDown'),
+        onPress: () => move(item, index + 1),
+      },
+      {
+        icon: 'trash-can-outline',
+        label: t('common.delete'),
+        isDestructive: true,
+        onPress: () => removal.mutate(id),
+      },
+    ];
+    return entries.filter((entry) => entry !== false);
+  };
+
+  return (
+    <>
+      <ReorderableList
+        ref={ref}
+        testID="todo-rows"
+        data={items}
+        keyExtractor={idOf}
+        renderItem={renderRow}
+        onReorder={drop}
+        panGesture={upAndDown}
+        animationDuration={motionMs}
+        initialNumToRender={16}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={(_width, height) => onResize(height)}
+        contentContainerStyle={styles.rows}
+      />
+      {chosen && sheet?.name === 'options' && (
+        <MenuSheet title={chosen.text} entries={optionsOf(chosen)} onClose={close} />
+      )}
+      {chosen && sheet?.name === 'form' && <ItemForm item={chosen} onClose={close} />}
+      <Suspense>
+        {chosen && sheet?.name === 'reminder' && (
+          <ReminderSheet owner={{ kind: 'todoItem', id: chosen.id }} onClose={close} />
+        )}
+      </Suspense>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { paddingBottom: 8 } });

@@ -1,0 +1,104 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type FlatList } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { EmptyNotice } from '../components/EmptyNotice';
+import { MenuSheet } from '../components/MenuSheet';
+import { NameSheet } from '../components/NameSheet';
+import { LoadFailure } from '../components/PagedList';
+import { SilenceBanner } from '../components/reminders/SilenceBanner';
+import { RoundButton } from '../components/RoundButton';
+import { ScreenFrame, TitleBar } from '../components/ScreenFrame';
+import { NewItemField } from '../components/todos/NewItemField';
+import { TodoRows } from '../components/todos/TodoRows';
+import type { ListedItem } from '../db/todoItemTable';
+import { useListSaving, useListTrashing, useTodoList } from '../hooks/useTodos';
+import type { InnerScreen } from '../navigation/routes';
+
+/** How long after an item is added the list keeps to its end as it grows. */
+const FOLLOW_END_MS = 1000;
+
+function ListBody({ listId, items }: { listId: string; items: ListedItem[] }): ReactNode {
+  const { t } = useTranslation();
+  const rows = useRef<FlatList<ListedItem>>(null);
+  const addedAt = useRef(0);
+  const showNewItem = (height: number): void => {
+    if (Date.now() - addedAt.current < FOLLOW_END_MS)
+      rows.current?.scrollToOffset({ offset: height, animated: false });
+  };
+  return (
+    <>
+      {items.some(({ remindAt }) => remindAt !== null) && <SilenceBanner />}
+      <View style={styles.fill}>
+        {items.length === 0 ? (
+          <EmptyNotice
+            isCompact
+            icon="format-list-checks"
+            title={t('todos.emptyList')}
+            hint={t('todos.emptyListHint')}
+          />
+        ) : (
+          <TodoRows ref={rows} listId={listId} items={items} onResize={showNewItem} />
+        )}
+      </View>
+      <NewItemField listId={listId} onAdd={() => (addedAt.current = Date.now())} />
+    </>
+  );
+}
+
+export default function TodoList({ navigation, route }: InnerScreen<'TodoList'>): ReactNode {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const { data: list, error, refetch } = useTodoList(id);
+  const saving = useListSaving();
+  const trashing = useListTrashing();
+  const [sheet, setSheet] = useState<'options' | 'rename'>();
+  const close = (): void => setSheet(undefined);
+
+  return (
+    <ScreenFrame ground="surface">
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+        <TitleBar title={list?.title} onBack={navigation.goBack}>
+          {list && (
+            <RoundButton
+              icon="dots-vertical"
+              label={t('todos.listOptions')}
+              onPress={() => setSheet('options')}
+            />
+          )}
+        </TitleBar>
+        {list && <ListBody listId={id} items={list.items} />}
+        {list === undefined && error && <LoadFailure failure={error} onRetry={refetch} />}
+        {list === null && trashing.isIdle && (
+          <EmptyNotice icon="trash-can-outline" title={t('todos.listGone')} hint={t('todos.listGoneHint')} />
+        )}
+      </KeyboardAvoidingView>
+      {list && sheet === 'options' && (
+        <MenuSheet
+          title={list.title}
+          onClose={close}
+          entries={[
+            { icon: 'pencil-outline', label: t('common.rename'), onPress: () => setSheet('rename') },
+            {
+              icon: 'trash-can-outline',
+              label: t('common.delete'),
+              isDestructive: true,
+              onPress: () => trashing.mutate(id, { onSuccess: () => navigation.goBack() }),
+            },
+          ]}
+        />
+      )}
+      {list && sheet === 'rename' && (
+        <NameSheet
+          title={t('todos.renameList')}
+          fieldLabel={t('todos.listTitle')}
+          initialName={list.title}
+          onSave={(title) => saving.mutateAsync({ id, title })}
+          onClose={close}
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
