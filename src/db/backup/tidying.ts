@@ -36,11 +36,11 @@ export async function uniteNamesakes(
   return heirs;
 }
 
-/** A note or to-do has one reminder. Where a merge brought a second, the one set last stays. */
-export function dropOlderReminders(tx: Sql): Promise<void> {
+/** A note or to-do has one reminder. Where a merge brought a second, only the one set last still rings. */
+export function cancelOlderReminders(tx: Sql): Promise<void> {
   return tx.exec(`
-    DELETE FROM reminders WHERE EXISTS (
+    UPDATE reminders SET state = 'cancelled' WHERE state = 'scheduled' AND EXISTS (
       SELECT 1 FROM reminders AS rival
       WHERE (rival.noteId = reminders.noteId OR rival.todoItemId = reminders.todoItemId)
-        AND (rival.updatedAt, -rival.rowid) > (reminders.updatedAt, -reminders.rowid))`);
+        AND rival.state = 'scheduled' AND (rival.updatedAt, -rival.rowid) > (reminders.updatedAt, -reminders.rowid))`);
 }

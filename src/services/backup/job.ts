@@ -20,11 +20,22 @@ export class Job {
   private total = 0;
   private pausedAt = performance.now();
   private isCancelled = false;
+  private stopWaiting: ((reason: Cancelled) => void) | undefined;
 
   constructor(private readonly onProgress?: (progress: Progress) => void) {}
 
   cancel(): void {
     this.isCancelled ||= this.progress.canCancel;
+    this.stopWaiting?.(new Cancelled());
+  }
+
+  /** Resolves to the answer that `ask` gets, unless the job is cancelled first. */
+  waitFor<Answer>(ask: (answer: (answer: Answer) => void) => void): Promise<Answer> {
+    return new Promise((resolve, reject) => {
+      if (this.isCancelled) throw new Cancelled();
+      this.stopWaiting = reject;
+      ask(resolve);
+    });
   }
 
   begin(stage: Progress['stage'], total = 0): void {

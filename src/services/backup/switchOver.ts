@@ -1,5 +1,5 @@
 import { readStaged, stagedBytes, type RestoreMode } from '../../db/backup/staging';
-import { dropOlderReminders, eraseLists, uniteNamesakes } from '../../db/backup/tidying';
+import { cancelOlderReminders, eraseLists, uniteNamesakes } from '../../db/backup/tidying';
 import { mediaPaths } from '../../db/attachmentTable';
 import type { Database, Sql } from '../../db/driver/contract';
 import { listFolders } from '../../db/folderTable';
@@ -53,7 +53,7 @@ async function storeStaged(tx: Sql, { mode, settings, job, now }: Switch, places
     });
   }
 
-  if (mode === 'merge') await dropOlderReminders(tx);
+  if (mode === 'merge') await cancelOlderReminders(tx);
   await uniteNamesakes(tx, 'categories', takenIds.categories);
   const heirs = await uniteNamesakes(tx, 'folders', takenIds.folders);
   const wanted = heirs.get(kept.defaultFolderId ?? '') ?? kept.defaultFolderId;

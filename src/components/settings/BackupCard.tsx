@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBackupTask, useLastBackup, useRestoreTask } from '../../hooks/useBackups';
+import { useTransfer } from '../../hooks/useTransfer';
+import { momentLabel } from '../../i18n/dates';
+import { Refusal } from '../../model/refusal';
+import { WordButton } from '../WordButton';
+import { Explanation, SettingsCard } from './SettingsCard';
+import { TransferSheet } from './TransferSheet';
+
+export function BackupCard(): ReactNode {
+  const { t } = useTranslation();
+  const last = useLastBackup();
+  const backup = useTransfer();
+  const restore = useTransfer();
+  const tasks = { whole: useBackupTask(), withoutVideos: useBackupTask(true), restore: useRestoreTask() };
+  const failure = backup.step?.kind === 'failed' && backup.step.failure;
+  const isTooLarge =
+    failure instanceof Refusal && ['backupTooLarge', 'backupNeedsRoom'].includes(failure.reason);
+  return (
+    <SettingsCard title={t('backup.title')}>
+      <Explanation
+        heading={last ? t('backup.last', { moment: momentLabel(last) }) : t('backup.never')}
+        text={t('backup.hint')}
+      />
+      <WordButton mode="contained" label={t('backup.now')} onPress={() => backup.run(tasks.whole)} />
+      <WordButton
+        mode="outlined"
+        label={t('restoring.fromFile')}
+        onPress={() => restore.run(tasks.restore)}
+      />
+      <TransferSheet
+        {...backup}
+        purpose="backup"
+        wayOut={
+          isTooLarge && (
+            <WordButton label={t('backup.withoutVideos')} onPress={() => backup.run(tasks.withoutVideos)} />
+          )
+        }
+      />
+      <TransferSheet {...restore} purpose="restore" />
+    </SettingsCard>
+  );
+}
