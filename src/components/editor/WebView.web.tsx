@@ -26,9 +26,10 @@ export function WebView({ ref, ...props }: WebViewProps & { ref?: Ref<Handle> })
   const [handle] = useState<Handle>(() => ({
     // Delivered within the tap that caused it: only then will a phone's browser raise its keyboard.
     postMessage: (data) =>
-      queueMicrotask(() =>
-        frame.current?.contentWindow?.dispatchEvent(new MessageEvent('message', { data })),
-      ),
+      queueMicrotask(() => {
+        const inner = frame.current?.contentDocument?.defaultView;
+        inner?.dispatchEvent(new inner.MessageEvent('message', { data }));
+      }),
     injectJavaScript: (text) => {
       const inner = frame.current?.contentDocument;
       inner?.head.append(Object.assign(inner.createElement('script'), { text }));
