@@ -4,8 +4,8 @@ import type { Attachment, AttachmentKind, Day, Instant, Note } from '../model/en
 import { headlineOf, type NoteHeadline } from '../model/noteSummary';
 import { storable } from '../model/text';
 import type { Database, Sql } from './driver/contract';
-import { rebuildIndex } from './search/rebuild';
-import { giveUpIndex, indexNote } from './search/upkeep';
+import { buildIndex, withoutIndex } from './search/rebuild';
+import { indexNote } from './search/upkeep';
 import { upsertRow, upsertRows } from './upsert';
 
 export interface NoteEdit {
@@ -24,6 +24,8 @@ export interface ImportedNote extends Note {
   /** The ids of its body's media blocks. */
   attachmentIds: string[];
 }
+
+const LONG_TEXT_BYTES = 4000;
 
 type KindsById = Map<string, AttachmentKind>;
 
@@ -55,6 +57,15 @@ async function markRemovedMedia(tx: Sql, noteIds: string[], shownIds: string[], 
   );
 }
 
+/** A note's stored text, if it is so long that comparing with it costs less than scanning it all again. */
+async function readLongText(tx: Sql, id: string): Promise<string | undefined> {
+  const [row] = await tx.all<Pick<Note, 'plainText'>>(
+    `SELECT plainText FROM noteBodies WHERE noteId = ? AND octet_length(plainText) > ${LONG_TEXT_BYTES}`,
+    [id],
+  );
+  return row?.plainText;
+}
+
 /** Writes a note's title, body and media, all that is derived from them and its index entry, in one transaction. */
 export async function writeNote(db: Database, edit: NoteEdit, now: Instant): Promise<void> {
   const { id, body, attachments = [], folderId = null, calendarDate = null } = edit;
@@ -63,6 +74,7 @@ export async function writeNote(db: Database, edit: NoteEdit, now: Instant): Pro
   const attachmentIds = attachmentIdsOf(body);
 
   await db.transaction(async (tx) => {
+    const textBefore = await readLongText(tx, id);
     const kinds = await readKinds(tx, attachmentIds, attachments);
     const { shownTitle, snippet, mediaKinds } = summaryColumns({ title, plainText, attachmentIds }, kinds);
     await tx.run(
@@ -75,7 +87,7 @@ export async function writeNote(db: Database, edit: NoteEdit, now: Instant): Pro
     await upsertRows(tx, 'noteBodies', [{ noteId: id, plainText, bodyJson: JSON.stringify(body) }], 'noteId');
     for (const attachment of attachments) await upsertRow(tx, 'attachments', attachment);
     await markRemovedMedia(tx, [id], attachmentIds, now);
-    await indexNote(tx, id);
+    await indexNote(tx, id, textBefore);
   });
 }
 
@@ -84,11 +96,10 @@ export async function writeNote(db: Database, edit: NoteEdit, now: Instant): Pro
  * the whole index is built anew.
  */
 export function importTransaction(db: Database, work: (tx: Sql) => Promise<void>): Promise<void> {
-  return db.transaction(async (tx) => {
+  return withoutIndex(db, async (tx) => {
     await tx.exec('PRAGMA defer_foreign_keys = ON');
-    await giveUpIndex(tx);
     await work(tx);
-    await rebuildIndex(tx);
+    await buildIndex(tx);
   });
 }
 

@@ -12,6 +12,7 @@ const FLAG = String.raw`[\u{1f1e6}-\u{1f1ff}]{2}`;
 const JOINED_EMOJI = String.raw`\u200d\p{Extended_Pictographic}`;
 
 const UNSETTLED = new RegExp(`[иу${KANA}]${MARK}+|${FLAG}|${JOINED_EMOJI}|[^${SETTLED}]${MARK}*`, 'gu');
+const BEYOND_ASCII = /[\x80-\uffff]/;
 const IS_FLAG = new RegExp(FLAG, 'u');
 const IS_JOINED_EMOJI = new RegExp(JOINED_EMOJI, 'u');
 
@@ -23,12 +24,15 @@ const foldPiece = memoized((piece) => {
   return IS_JOINED_EMOJI.test(piece) ? piece : foldLetter(piece);
 }, PIECES_KEPT);
 
-/** Keeps every offset: İ is the only character whose lower case is longer than itself. */
-const lowerCase = (text: string): string => text.replaceAll('İ', 'i').toLowerCase();
+function foldWith(text: string, replacePiece: (piece: string, offset: number) => string): string {
+  if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
+  // İ is the only character whose lower case is longer than itself, which would shift the offsets.
+  return text.replaceAll('İ', 'i').toLowerCase().replace(UNSETTLED, replacePiece);
+}
 
 /** Text as it is compared: without case, accents or invisible characters. Spaces and punctuation stay. */
 export function fold(text: string): string {
-  return lowerCase(text).replace(UNSETTLED, foldPiece);
+  return foldWith(text, foldPiece);
 }
 
 /** A piece whose length changed: `start` and `end` are in the folded text, `from` and `to` in the original. */
@@ -62,7 +66,7 @@ export function foldTraceably(text: string): {
 } {
   const resizes: Resize[] = [];
   let growth = 0;
-  const folded = lowerCase(text).replace(UNSETTLED, (piece: string, from: number) => {
+  const folded = foldWith(text, (piece, from) => {
     const result = foldPiece(piece);
     if (result.length !== piece.length) {
       const start = from + growth;

@@ -16,6 +16,8 @@ const EMOJI = String.raw`[\u{1f1e6}-\u{1f1ff}]{2}|${PICTURE}(?:\u200d${PICTURE}|
 const SPACED_WORD = String.raw`[a-z](?:\+\+|#)|${LETTER}+`;
 
 const WORD = new RegExp(`${SPACED_WORD}|${UNSPACED}+|${EMOJI}`, 'gu');
+/** Takes one character of an unspaced run, since a run has any length and a match may start all along it. */
+const NEXT_WORD = new RegExp(`${SPACED_WORD}|(${UNSPACED})|${EMOJI}`, 'gu');
 const WORD_START = new RegExp(
   String.raw`(?<!${LETTER})${LETTER}|${UNSPACED}|(?<!${PICTURE}\u200d)(?:${EMOJI})`,
   'uy',
@@ -24,6 +26,8 @@ const WORD_START = new RegExp(
 const COMPOUND = new RegExp(`${JOINER}(?<=(${LETTER}+).)${LETTER}+(?:${JOINER}${LETTER}+)*`, 'gu');
 const JOINERS = new RegExp(JOINER, 'g');
 const UNSPACED_PAIR = new RegExp(`${UNSPACED}(?=(${UNSPACED}))`, 'gu');
+/** A far quicker test than the exact one. No unspaced script comes before Thai in Unicode. */
+const THAI_OR_LATER = /[\u0e00-\uffff]/;
 const STARTS_UNSPACED = new RegExp(`^${UNSPACED}`, 'u');
 
 /** Words that follow each other. The last may be only the start of a word. */
@@ -40,7 +44,7 @@ export function startsUnspaced(words: string): boolean {
 
 /** Breaks each unspaced run into overlapping pairs and its last character, so that an index can find any part. */
 export function inPairs(words: string): string {
-  return words.replace(UNSPACED_PAIR, '$&$1 ');
+  return THAI_OR_LATER.test(words) ? words.replace(UNSPACED_PAIR, '$&$1 ') : words;
 }
 
 export interface Compound {
@@ -71,13 +75,15 @@ export function phraseAt(
 ): { end: number; isWhole: boolean } | undefined {
   WORD_START.lastIndex = start;
   if (!WORD_START.test(folded)) return undefined;
-  WORD.lastIndex = start;
-  for (let index = 0; ; index++) {
-    const wanted = phrase[index] ?? '';
-    const found = WORD.exec(folded);
-    if (!found?.[0].startsWith(wanted)) return undefined;
-    const isWhole = found[0].length === wanted.length;
-    if (index >= phrase.length - 1) return { end: found.index + wanted.length, isWhole };
-    if (!isWhole) return undefined;
+  let end = start;
+  let isWhole = true;
+  for (const wanted of phrase) {
+    NEXT_WORD.lastIndex = end;
+    const found = NEXT_WORD.exec(folded);
+    if (!isWhole || !found || !folded.startsWith(wanted, found.index)) return undefined;
+    end = found.index + wanted.length;
+    const [word, unspaced] = found;
+    isWhole = unspaced ? !startsUnspaced(folded.slice(end, end + 2)) : word === wanted;
   }
+  return { end, isWhole };
 }

@@ -1,10 +1,9 @@
 import type { Note } from '../../model/entities';
-import { fold } from '../../search/fold';
 import { passagesOf } from '../../search/passages';
-import { compoundsOf, inPairs, wordsOf } from '../../search/words';
 import type { Sql, SqlValue } from '../driver/contract';
 import { insertRows } from '../upsert';
-import { GAP, labelsOf, wholeTitleLabel } from './labels';
+import { labelsOf, wholeTitleLabel } from './labels';
+import { forLookUp, forMatching, scan, type KnownScans, type Scan } from './scans';
 import { INDEX_TABLES, WORD_TABLES, type IndexTable } from './tables';
 
 type NoteColumn = 'id' | 'plainText' | 'folderId' | 'calendarDate' | 'createdAt' | 'updatedAt' | 'deletedAt';
@@ -17,26 +16,6 @@ interface SourceRow extends Pick<Note, NoteColumn> {
 }
 
 type Row = Record<string, SqlValue>;
-
-interface Scan {
-  /** With a space between each two. */
-  words: string;
-  compounds: string[];
-}
-
-function scan(text: string): Scan {
-  const folded = fold(text);
-  return { words: wordsOf(folded).join(' '), compounds: compoundsOf(folded).map(({ joined }) => joined) };
-}
-
-/** What FTS5 indexes. Compounds come last, so that their parts stay next to their neighbours. */
-function forMatching(scans: Scan[]): string {
-  const compounds = new Set(scans.flatMap((each) => each.compounds));
-  return [scans.map(({ words }) => inPairs(words)).join(' '), ...compounds].join(` ${GAP} `);
-}
-
-/** What `instr` looks through. */
-const forLookUp = ({ words, compounds }: Scan): string => ` ${[words, ...compounds].join('  ')} `;
 
 /** SQLite counts characters, not UTF-16 units. */
 const lengthInSql = (text: string): number => text.replace(/[\udc00-\udfff]/g, '').length;
@@ -66,7 +45,7 @@ function readSources(tx: Sql, ids: string[]): Promise<SourceRow[]> {
   );
 }
 
-function rowsOf(note: SourceRow): Record<IndexTable, Row[]> {
+function rowsOf(note: SourceRow, known?: KnownScans): Record<IndexTable, Row[]> {
   const { slot, id, updatedAt, createdAt, calendarDate } = note;
   const labels = labelsOf({ ...note, categoryIds: JSON.parse(note.categoryIds) }, note.mediaKinds !== '');
   const title = scan(note.shownTitle);
@@ -76,7 +55,7 @@ function rowsOf(note: SourceRow): Record<IndexTable, Row[]> {
   const passages: Row[] = [];
   let size = 0;
   for (const passage of passagesOf(note.plainText)) {
-    const scanned = scan(passage);
+    const scanned = known?.get(passage) ?? scan(passage);
     const length = lengthInSql(passage);
     body.push(scanned);
     passages.push({ slot, start: size, length, words: forLookUp(scanned) });
@@ -94,8 +73,8 @@ function rowsOf(note: SourceRow): Record<IndexTable, Row[]> {
 }
 
 /** Makes the index agree with these stored notes. */
-export async function writeEntries(tx: Sql, ids: string[]): Promise<void> {
-  const entries = (await readSources(tx, ids)).map(rowsOf);
+export async function writeEntries(tx: Sql, ids: string[], known?: KnownScans): Promise<void> {
+  const entries = (await readSources(tx, ids)).map((note) => rowsOf(note, known));
   await removeEntries(tx, ids);
   for (const table of INDEX_TABLES) {
     const rows = entries.flatMap((entry) => entry[table]);

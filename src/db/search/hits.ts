@@ -7,8 +7,8 @@ import type { Query, Term } from '../../search/query';
 import type { SearchHit } from '../../search/request';
 import type { Sql } from '../driver/contract';
 import { mediaKindsFrom } from '../noteReads';
-import { fragment, type Fragment } from './fragment';
-import { holdsPhrase, sumOverTerms } from './matching';
+import { fragment, joinFragments, type Fragment } from './fragment';
+import { holdsPhrase, holdsTerm, tellingTerms } from './matching';
 
 /** Characters that are loaded around a passage, as context for a match near one of its ends. */
 const MARGIN_BEFORE = 40;
@@ -25,21 +25,26 @@ interface HitRow extends Pick<Note, 'id' | 'folderId' | 'calendarDate' | 'create
   hasTextAfter: number | null;
 }
 
-/** The passage with the most terms. Those that the title lacks count double, and so does the query as a phrase. */
+/**
+ * Where the best passage starts. It has the most telling term that the title lacks, which rules most passages out
+ * at one test each. Of those that do, it has the most other terms, then the whole query as a phrase.
+ */
 function bestPassage({ terms, words }: Query): Fragment {
-  const passages = fragment`SELECT rowid FROM searchPassages WHERE slot = entry.slot`;
-  if (terms.length === 0) return fragment`(${passages} AND start = 0)`;
-  const termScore = sumOverTerms(
-    terms,
-    (isIn) => fragment`iif(${isIn('words')}, 2 - ${isIn('titleWords')}, 0)`,
+  const telling = tellingTerms(terms);
+  const inPassage = telling.map((term) => holdsTerm('words', term));
+  if (!inPassage[0]) return fragment`0`;
+  const cases = telling.map(
+    (term) => fragment`WHEN NOT ${holdsTerm('titleWords', term)} THEN ${holdsTerm('words', term)}`,
   );
-  return fragment`(SELECT rowid FROM (
-    SELECT rowid, start, ${termScore} + 0.5 * ${holdsPhrase('words', words, 'whole')} AS score
-    FROM searchPassages WHERE slot = entry.slot) ORDER BY score DESC, start LIMIT 1)`;
+  const merits = [...(terms.length > 1 ? inPassage : []), holdsPhrase('words', words, 'whole')];
+  return fragment`coalesce((
+    SELECT start FROM searchPassages
+    WHERE slot = entry.slot AND CASE ${joinFragments(cases, ' ')} ELSE ${inPassage[0]} END
+    ORDER BY ${joinFragments(merits, ' + ')} DESC, start LIMIT 1), 0)`;
 }
 
-/** A note for which `passage` is null, as it is for a short one, comes with all its text. */
-function readRows(sql: Sql, slots: number[], passage: Fragment): Promise<HitRow[]> {
+/** A note without a passage at `start`, such as a short one, comes with all its text. */
+function readRows(sql: Sql, slots: number[], start: Fragment): Promise<HitRow[]> {
   const { text, params } = fragment`
     SELECT entry.slot, notes.id, shownTitle, folderId, mediaKinds, notes.calendarDate, notes.createdAt,
       trim(title) = '' AND instr(snippet, shownTitle) <> 1 AS skipsFirstLine,
@@ -51,7 +56,7 @@ function readRows(sql: Sql, slots: number[], passage: Fragment): Promise<HitRow[
       CROSS JOIN searchEntries AS entry ON entry.slot = page.value
       CROSS JOIN notes ON notes.id = entry.noteId AND deletedAt IS NULL
       CROSS JOIN noteBodies ON noteBodies.noteId = entry.noteId
-      LEFT JOIN searchPassages AS passage ON passage.rowid = ${passage}`;
+      LEFT JOIN searchPassages AS passage ON passage.slot = entry.slot AND passage.start = ${start}`;
   return sql.all(text, params);
 }
 

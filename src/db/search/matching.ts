@@ -70,19 +70,17 @@ export function holdsPhrase(column: string, phrase: Phrase, ending: Ending = 'pr
   return new Fragment(`(instr(${column}, ?) > 0)`, [needle]);
 }
 
+/** Whether a column of spaced words holds the term in any spelling, as 1 or 0. */
+export function holdsTerm(column: string, term: Term): Fragment {
+  const spellings = term.map((phrase) => holdsPhrase(column, phrase));
+  return fragment`(${joinFragments(spellings, ' OR ')})`;
+}
+
 /** More terms than this add cost, and nothing to the choice of a best note or passage. */
 const MOST_TERMS_WEIGHED = 8;
 
-/** The sum of `weigh` over the terms. It is given a way to test a column for the term. */
-export function sumOverTerms(
-  terms: Term[],
-  weigh: (isIn: (column: string) => Fragment) => Fragment,
-): Fragment {
-  const weights = terms.slice(0, MOST_TERMS_WEIGHED).map((term) =>
-    weigh((column) => {
-      const spellings = term.map((phrase) => holdsPhrase(column, phrase));
-      return fragment`(${joinFragments(spellings, ' OR ')})`;
-    }),
-  );
-  return fragment`(${joinFragments([...weights, fragment`0`], ' + ')})`;
+/** The longest terms first, since they tend to be the rarest. */
+export function tellingTerms(terms: Term[]): Term[] {
+  const lengthOf = ([phrase = []]: Term): number => phrase.join('').length;
+  return [...terms].sort((first, second) => lengthOf(second) - lengthOf(first)).slice(0, MOST_TERMS_WEIGHED);
 }

@@ -3,10 +3,11 @@ import type { Sql } from '../driver/contract';
 import { Fragment, fragment, joinFragments } from './fragment';
 import { wholeTitleLabel } from './labels';
 import {
+  holdsTerm,
   phraseExpression,
   quoted,
   selectMatches,
-  sumOverTerms,
+  tellingTerms,
   termExpressions,
   type Search,
 } from './matching';
@@ -38,10 +39,11 @@ function bestIn(table: WordTable, search: Search): Fragment {
     ([weight, expressions]) => fragment`SELECT slot, ${weight} AS weight FROM (
       ${selectMatches(table, search, { expressions })} ORDER BY 1 DESC LIMIT ${new Fragment(`${POOL}`)})`,
   );
+  const inTitle = tellingTerms(search.terms).map((term) => holdsTerm('titleWords', term));
   const fit =
     table === 'searchTitles'
       ? fragment`1.0 / (length(titleWords) + 30)`
-      : fragment`(1.0 + ${sumOverTerms(search.terms, (isIn) => isIn('titleWords'))}) / (size + 100)`;
+      : fragment`(1.0 + ${joinFragments(inTitle, ' + ')}) / (size + 100)`;
   return fragment`(SELECT json_group_array(slot ORDER BY weight * ${RECENCY} * ${fit} DESC, slot DESC)
     FROM (${joinFragments(pools, ' UNION ALL ')}) CROSS JOIN searchEntries USING (slot))`;
 }
@@ -62,7 +64,7 @@ function exactTitles(search: Search, text: string): Fragment {
 /** Runs a statement whose one column is a JSON list of lists of slots. */
 async function readLists(sql: Sql, select: Fragment): Promise<number[][]> {
   const [row] = await sql.all<{ lists: string }>(`${select.text} WHERE ${IS_INDEX_USABLE}`, select.params);
-  if (!row) throw new Error('The search index is damaged or out of date');
+  if (!row) throw new Error('The search index is corrupt or out of date');
   return JSON.parse(row.lists);
 }
 

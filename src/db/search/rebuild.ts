@@ -1,7 +1,7 @@
 import type { Database, Sql } from '../driver/contract';
 import { writeEntries } from './entries';
-import { CREATE_INDEX, INDEX_TABLES, INDEX_VERSION } from './tables';
-import { giveUpIndex, isIndexUsable } from './upkeep';
+import { CREATE_INDEX, INDEX_TABLES, INDEX_VERSION, WORD_TABLES } from './tables';
+import { giveUpIndex, isIndexDamage, isIndexUsable } from './upkeep';
 
 export interface IndexProgress {
   done: number;
@@ -17,10 +17,11 @@ interface BatchSize {
 const SMALL_BATCH: BatchSize = { notes: 100, bytes: 100_000 };
 const LARGE_BATCH: BatchSize = { notes: 1000, bytes: 4_000_000 };
 
-/** Leaves an empty index in which every note is waiting, with slots in the order of their last edits. */
+const USUAL_AUTOMERGE = 4;
+
+/** Makes an empty index in which every note is waiting, with slots in the order of their last edits. */
 async function startAfresh(tx: Sql): Promise<void> {
   await tx.exec(`
-    ${INDEX_TABLES.map((table) => `DROP TABLE IF EXISTS ${table};`).join('')}
     ${CREATE_INDEX}
     INSERT INTO searchEntries (noteId, updatedAt) SELECT id, updatedAt FROM notes ORDER BY updatedAt, id;
     UPDATE indexFormat SET version = ${INDEX_VERSION}`);
@@ -42,10 +43,20 @@ async function indexBatch(tx: Sql, { notes, bytes }: BatchSize, order: 'ASC' | '
   return ids.length;
 }
 
-/** Indexes every note anew inside the caller's transaction. It is the last step of an import. */
-export async function rebuildIndex(tx: Sql): Promise<void> {
+/** Indexes every note at once. It is the last step of an import, which runs `withoutIndex`. */
+export async function buildIndex(tx: Sql): Promise<void> {
+  const tellFts5 = (command: string, value: number | null = null): Promise<void> =>
+    tx.exec(
+      WORD_TABLES.map(
+        (table) => `INSERT INTO ${table} (${table}, rank) VALUES ('${command}', ${value})`,
+      ).join(';'),
+    );
   await startAfresh(tx);
+  // One merge at the end is quicker than many along the way, and leaves the index in its fastest form.
+  await tellFts5('automerge', 0);
   while ((await indexBatch(tx, LARGE_BATCH, 'ASC')) > 0);
+  await tellFts5('optimize');
+  await tellFts5('automerge', USUAL_AUTOMERGE);
 }
 
 /** SQLite cannot drop a table that it cannot read. This takes the index out of the schema without reading it. */
@@ -59,14 +70,26 @@ async function abandonTables(db: Database): Promise<void> {
     VACUUM`);
 }
 
-/** Replaces the index, however damaged, with an empty one for `mendIndex` to fill. */
-export async function discardIndex(db: Database): Promise<void> {
+/** Runs `work` once, in a transaction that starts by removing the index, however damaged. */
+export async function withoutIndex(db: Database, work: (tx: Sql) => Promise<void>): Promise<void> {
+  let isRemoved = false;
   try {
-    await db.transaction(startAfresh);
-  } catch {
+    await db.transaction(async (tx) => {
+      await tx.exec(INDEX_TABLES.map((table) => `DROP TABLE IF EXISTS ${table}`).join(';'));
+      await giveUpIndex(tx);
+      isRemoved = true;
+      await work(tx);
+    });
+  } catch (error) {
+    if (isRemoved || !isIndexDamage(error)) throw error;
     await abandonTables(db);
-    await db.transaction(startAfresh);
+    await db.transaction(work);
   }
+}
+
+/** Replaces the index with an empty one for `mendIndex` to fill. */
+export function discardIndex(db: Database): Promise<void> {
+  return withoutIndex(db, startAfresh);
 }
 
 async function indexWaitingNotes(
@@ -90,8 +113,9 @@ async function indexWaitingNotes(
 export async function mendIndex(db: Database, onProgress?: (progress: IndexProgress) => void): Promise<void> {
   try {
     if (await isIndexUsable(db)) return await indexWaitingNotes(db, onProgress);
-  } catch {
-    // It is damaged, though no write has met the damage yet.
+  } catch (error) {
+    // A full disk is no reason to throw away what has been indexed.
+    if (!isIndexDamage(error)) throw error;
   }
   await discardIndex(db);
   await indexWaitingNotes(db, onProgress);

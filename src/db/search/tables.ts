@@ -1,5 +1,5 @@
 /** Raise it with any change to these tables, the labels, the folding or the scanner: the index is then rebuilt. */
-export const INDEX_VERSION = 1;
+export const INDEX_VERSION = 2;
 
 export const IS_INDEX_USABLE = `EXISTS (SELECT 1 FROM indexFormat WHERE version = ${INDEX_VERSION})`;
 
@@ -38,7 +38,7 @@ CREATE TABLE searchPassages (
   length INTEGER NOT NULL,
   words TEXT NOT NULL,
   PRIMARY KEY (slot, start)
-);
+) WITHOUT ROWID;
 
 CREATE VIRTUAL TABLE searchTitles USING ${FTS5};
 CREATE VIRTUAL TABLE searchTexts USING ${FTS5};

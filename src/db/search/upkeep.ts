@@ -1,7 +1,13 @@
 import type { Sql } from '../driver/contract';
 import { Setback } from '../driver/queue';
 import { removeEntries, writeEntries } from './entries';
+import { readScans } from './scans';
 import { IS_INDEX_USABLE } from './tables';
+
+/** Whether rebuilding the index may cure an error. */
+export function isIndexDamage(error: unknown): boolean {
+  return /malformed|corrupt|no such (table|column)|vtable|fts5/i.test(String(error));
+}
 
 export async function isIndexUsable(sql: Sql): Promise<boolean> {
   return (await sql.all(`SELECT 1 WHERE ${IS_INDEX_USABLE}`)).length > 0;
@@ -28,9 +34,14 @@ async function changeIndex(tx: Sql, change: () => Promise<unknown>): Promise<voi
   }
 }
 
-/** Call it in the transaction that changes a note's text, media, folder, categories, day or place in the trash. */
-export function indexNote(tx: Sql, id: string): Promise<void> {
-  return changeIndex(tx, () => writeEntries(tx, [id]));
+/**
+ * Call it in the transaction that changes a note's text, media, folder, categories, day or place in the trash.
+ * Given the text that the note had before, it scans only the passages that differ.
+ */
+export function indexNote(tx: Sql, id: string, textBefore?: string): Promise<void> {
+  return changeIndex(tx, async () =>
+    writeEntries(tx, [id], textBefore ? await readScans(tx, id, textBefore) : undefined),
+  );
 }
 
 export function unindexNotes(tx: Sql, ids: string[]): Promise<void> {
