@@ -1,7 +1,7 @@
 /** Elements that a browser puts on their own line, and that ProseMirror would run together. */
 const OWN_LINE = 'tr, caption, dt, summary, details, nav, main, legend, center, menu, dialog, option';
 const OWN_WORD = 'td, th, button, label, textarea, rt, text';
-const NOT_TEXT = 'script, style, template, noscript, svg title';
+const NOT_TEXT = 'script, style, template, noscript, title';
 
 /** Marks the editor's own copy, which needs no mending. */
 const OWN_COPY = '[data-pm-slice]';
@@ -16,24 +16,31 @@ function flattenCode(code: Element): void {
   code.replaceChildren((code.textContent ?? '').replace(/\n$/, ''));
 }
 
+/** Pasted HTML without its scripts and styles. A template's content has no window, so it loads no image. */
+export function inertTemplate(html: string): HTMLTemplateElement {
+  const template = Object.assign(document.createElement('template'), { innerHTML: html });
+  template.content.querySelectorAll(NOT_TEXT).forEach((element) => element.remove());
+  return template;
+}
+
+function spaceOut(element: HTMLElement): void {
+  element.before(' ');
+  element.after(' ');
+}
+
+function retag(element: HTMLElement, tag: 'div' | 'span'): void {
+  const replacement = element.ownerDocument.createElement(tag);
+  while (element.firstChild) replacement.append(element.firstChild);
+  element.replaceWith(replacement);
+}
+
 /** Rewrites pasted HTML so that what the note cannot hold becomes text, with its words kept apart. */
 export function withWordsKeptApart(html: string): string {
-  // A parsed document has no window: it loads no image and runs no script.
-  const page = new DOMParser().parseFromString(html, 'text/html');
-  if (page.querySelector(OWN_COPY)) return html;
+  const template = inertTemplate(html);
+  if (template.content.querySelector(OWN_COPY)) return html;
   const each = (selector: string, mend: (element: HTMLElement) => void): void =>
-    page.querySelectorAll<HTMLElement>(selector).forEach(mend);
-  const spaceOut = (element: HTMLElement): void => {
-    element.prepend(' ');
-    element.append(' ');
-  };
-  const makeLine = (element: HTMLElement): void => {
-    const line = page.createElement('div');
-    while (element.firstChild) line.append(element.firstChild);
-    element.replaceWith(line);
-  };
+    template.content.querySelectorAll<HTMLElement>(selector).forEach(mend);
 
-  each(NOT_TEXT, (element) => element.remove());
   each('pre', flattenCode);
   each('img', (image) => image.replaceWith(` ${image.getAttribute('alt') ?? ''} `));
   each(OWN_WORD, spaceOut);
@@ -42,6 +49,7 @@ export function withWordsKeptApart(html: string): string {
     if (/flex|grid/.test(display)) [...element.children].forEach((child) => child.after(' '));
     if (/block|flex|grid|table|list/.test(display) && !element.matches('div, p, li')) spaceOut(element);
   });
-  each(`table, thead, tbody, tfoot, ${OWN_LINE}`, makeLine);
-  return page.body.innerHTML;
+  each('td, th', (cell) => retag(cell, 'span'));
+  each(`table, thead, tbody, tfoot, ${OWN_LINE}`, (element) => retag(element, 'div'));
+  return template.innerHTML;
 }

@@ -1,16 +1,25 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { clearWorkspace } from '../services/backup/workspace';
+import { sweepStrayFiles } from '../services/media/files';
+import { interruptedPick } from '../services/media/pendingPick';
 import { purgeExpired } from '../services/purge';
 import { useNotebook } from '../store/notebook';
 import { showFailure } from '../store/notices';
 import { cacheKeys } from './cacheKeys';
+import { usePictureAdding } from './useMediaAdding';
 
 /** The work of each start that Home does not wait for. */
 export function useUpkeep(): void {
   const { db, finder } = useNotebook();
   const cache = useQueryClient();
+  const addPictures = usePictureAdding();
   useEffect(() => {
-    purgeExpired(db, Date.now()).catch(showFailure);
+    purgeExpired(db, Date.now())
+      .then(() => sweepStrayFiles(db))
+      .catch(showFailure);
+    clearWorkspace().catch(showFailure);
+    interruptedPick().then((pictures) => pictures && addPictures(pictures), showFailure);
     finder.mend().then(() => cache.invalidateQueries({ queryKey: cacheKeys.search }), showFailure);
-  }, [db, finder, cache]);
+  }, [db, finder, cache, addPictures]);
 }

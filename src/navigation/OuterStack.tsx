@@ -1,22 +1,49 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import { lazy, Suspense, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { loadCanvasEngine } from '../device/canvasEngine';
+import { useMotionMs } from '../theme/motion';
 import type { OuterRoutes } from './routes';
 import { Workspace } from './Workspace';
+
+const AudioRecorder = lazy(() => import('../screens/AudioRecorder'));
+const VideoRecorder = lazy(() => import('../screens/VideoRecorder'));
+const Scan = lazy(() => import('../screens/Scan'));
+const Sketching = lazy(() => loadCanvasEngine().then(() => import('../screens/Sketching')));
 
 const { Navigator, Screen } = createNativeStackNavigator<OuterRoutes>();
 
 export function OuterStack(): ReactNode {
+  const { t } = useTranslation();
+  const animation = useMotionMs() ? 'slide_from_bottom' : 'none';
   const { dark, colors } = useTheme();
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.background } }),
     [dark, colors],
   );
+  const loading = (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors.primary}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+  // These are cards, since a native modal would cover the app's dialogs and toasts.
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Navigator screenOptions={{ headerShown: false }}>
+      <Navigator
+        screenOptions={{ headerShown: false, animation, gestureEnabled: false }}
+        screenLayout={({ children }) => <Suspense fallback={loading}>{children}</Suspense>}
+      >
         <Screen name="Workspace" component={Workspace} />
+        <Screen name="AudioRecorder" component={AudioRecorder} />
+        <Screen name="VideoRecorder" component={VideoRecorder} />
+        <Screen name="DrawingBoard" component={Sketching} />
+        <Screen name="SignaturePad" component={Sketching} />
+        <Screen name="Scan" component={Scan} />
       </Navigator>
     </NavigationContainer>
   );

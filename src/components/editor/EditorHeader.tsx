@@ -5,6 +5,7 @@ import { leaveEditor, usePageEvent } from '../../hooks/useEditing';
 import type { Draft } from '../../services/editor/draft';
 import { useEditorState, useNotebook } from '../../store/notebook';
 import type { IconName } from '../../theme/ThemeRoot';
+import { InsertMenu } from '../media/InsertMenu';
 import { RoundButton } from '../RoundButton';
 import { TitleBar } from '../ScreenFrame';
 import { MoreMenu, type EditorMenuProps } from './MoreMenu';
@@ -61,9 +62,11 @@ function MenuOpener({ icon, label, Menu }: MenuOpenerProps): ReactNode {
 export function EditorHeader(): ReactNode {
   const { t } = useTranslation();
   const { editor } = useNotebook();
+  const isReadOnly = useEditorState((state) => state.access === 'readOnly');
   return (
     <TitleBar onBack={() => leaveEditor(editor)}>
       <HistoryButtons />
+      {!isReadOnly && <MenuOpener icon="plus-box-outline" label={t('media.insert')} Menu={InsertMenu} />}
       <MenuOpener icon="dots-vertical" label={t('editor.more')} Menu={MoreMenu} />
     </TitleBar>
   );

@@ -7,6 +7,8 @@ import { useTheme } from 'react-native-paper';
 import { useStore } from 'zustand';
 import type { PageLook } from '../../document/bridge/writing';
 import { useEditorState, useNotebook } from '../../store/notebook';
+import { MEDIA_GROUNDS } from '../../theme/mediaColours';
+import { MediaLayer } from '../media/MediaLayer';
 
 const PageHost = lazy(() => import('./PageHost'));
 
@@ -37,6 +39,7 @@ export function NoteBody(): ReactNode {
     const look: PageLook = {
       properties: {
         ...(pickBy(colors, isString) as Record<string, string>),
+        ...MEDIA_GROUNDS,
         scheme: dark ? 'dark' : 'light',
         textSize: `${16 * fontScale}px`,
         placeholder: JSON.stringify(t('editor.placeholder')),
@@ -54,9 +57,10 @@ export function NoteBody(): ReactNode {
       <Suspense>
         <PageHost key={mounts} page={page} />
       </Suspense>
+      <MediaLayer />
       {!isReady && <BootSpinner />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ body: { flex: 1 } });
+const styles = StyleSheet.create({ body: { flex: 1, overflow: 'hidden' } });

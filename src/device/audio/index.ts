@@ -1,3 +1,4 @@
-// The one way to expo-audio, so that `import()` of this file is all it takes to keep it out of the app's start.
+// These load expo-audio, so whatever runs at the app's start reaches them by `import()`.
 export { setAudioMode } from './mode';
 export { audioLengthMs, closePlayer, openPlayer } from './player';
+export { mayUseMicrophone } from './recording';

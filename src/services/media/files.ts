@@ -1,6 +1,6 @@
 import { unusedPaths } from '../../db/attachmentTable';
 import type { Sql } from '../../db/driver/contract';
-import { documents } from '../../device/files';
+import { cache, documents } from '../../device/files';
 import { newId } from '../../device/ids';
 
 const MEDIA_FOLDER = 'media';
@@ -54,4 +54,11 @@ export async function sweepStrayFiles(sql: Sql): Promise<void> {
     sql,
     paths.filter((path) => !namedSinceLaunch.has(path)),
   );
+}
+
+/** Removes a recording that the user does not want. */
+export async function discardFile(uri: string): Promise<void> {
+  const path = `discarded-${newId()}`;
+  await cache.takeIn(uri, path, 'move');
+  await cache.remove(path);
 }

@@ -10,14 +10,14 @@ import { inspectVideo } from './videos';
 const UNKNOWN_TYPE = 'application/octet-stream';
 
 /** A file by its URI, which may be moved only if it is the app's own, or the content of one. */
-type Source = { uri: string; how: 'move' | 'copy' } | { base64: string };
+export type MediaSource = { uri: string; how: 'move' | 'copy' } | { base64: string };
 
 /** What is known beforehand. An image needs only its kind. */
-type Facts = Pick<Media, 'kind'> & Partial<Media>;
+export type MediaFacts = Pick<Media, 'kind'> & Partial<Media>;
 
 async function inspect(
   path: string,
-  { kind, durationMs }: Facts,
+  { kind, durationMs }: MediaFacts,
   nameFile: NameFile,
 ): Promise<Partial<Media>> {
   if (kind === 'image') return settlePicture(path, nameFile);
@@ -28,7 +28,7 @@ async function inspect(
 }
 
 /** Puts a file in the media folder and describes it. Its row is written later, with the note that shows it. */
-export function takeInMedia(source: Source, facts: Facts): Promise<Media> {
+export function takeInMedia(source: MediaSource, facts: MediaFacts): Promise<Media> {
   return makingFiles(async (nameFile) => {
     const { mimeType = UNKNOWN_TYPE } = facts;
     const path = nameFile(mimeType);

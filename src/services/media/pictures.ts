@@ -32,7 +32,7 @@ const encodingFor = (mimeType = ''): EncodedType =>
 const isOwnPreview = (size: Size, bytes: number): boolean =>
   bytes <= PREVIEW.bytes && longestSide(size) <= LIMITS.downscaledImagePixels;
 
-async function withDecoded<Result>(
+export async function withDecoded<Result>(
   uri: string,
   work: (picture: DecodedPicture) => Promise<Result>,
 ): Promise<Result> {
@@ -84,18 +84,18 @@ export async function settlePicture(
   });
 }
 
-/** For a picture that came from a backup without a preview. */
-function shrunkDataUri(address: string, mimeType: EncodedType): Promise<string> {
+function shrunkDataUri(address: string, mimeType: EncodedType, pixels = PREVIEW.pixels): Promise<string> {
   return withDecoded(address, async (picture) => {
     const path = `preview-${newId()}`;
-    await cache.takeIn(await picture.encode(shrunkTo(picture, PREVIEW.pixels), mimeType), path, 'move');
+    await cache.takeIn(await picture.encode(shrunkTo(picture, pixels), mimeType), path, 'move');
     return `data:${mimeType};base64,${await cache.readBase64(path).finally(() => cache.remove(path))}`;
   });
 }
 
-/** A screen-sized picture of an image, drawing, signature or video, for a page that cannot reach files. */
+/** An image, drawing, signature or thumbnail for a page that cannot reach files: screen-sized, or up to `pixels`. */
 export async function previewDataUri(
   media: Pick<Media, 'kind' | 'localUri' | 'thumbnailUri'>,
+  pixels?: number,
 ): Promise<string> {
   const { kind, localUri, thumbnailUri } = media;
   const hasPreview = thumbnailUri !== null && (await documents.size(thumbnailUri)) !== null;
@@ -103,7 +103,7 @@ export async function previewDataUri(
   const bytes = hasPreview || (kind !== 'video' && kind !== 'audio') ? await documents.size(path) : null;
   if (bytes === null) throw new Refusal('mediaMissing');
   const mimeType = await shownTypeOf(path);
-  return mimeType && (hasPreview || bytes <= PREVIEW.bytes)
+  return mimeType && !pixels && (hasPreview || bytes <= PREVIEW.bytes)
     ? `data:${mimeType};base64,${await documents.readBase64(path)}`
-    : shrunkDataUri(await documents.address(path), encodingFor(mimeType));
+    : shrunkDataUri(await documents.address(path), encodingFor(mimeType), pixels);
 }

@@ -1,6 +1,6 @@
 import { swapMediaFile, type MediaFile } from '../../db/attachmentTable';
 import type { Sql } from '../../db/driver/contract';
-import { documents } from '../../device/files';
+import { documents, freeBytes } from '../../device/files';
 import { longestSide, longestSideAt720p, shrunkTo, type Media } from '../../model/media';
 import { Refusal } from '../../model/refusal';
 import { makingFiles, removeUnusedFiles, type NameFile } from './files';
@@ -8,6 +8,14 @@ import { storePreview } from './pictures';
 
 /** A compressed copy that is shorter than its original by more than this has lost part of it. */
 const LENGTH_TOLERANCE_MS = 1000;
+
+/** Ten minutes take a fifth of this. Android reads the limit as a 32-bit number. */
+const LARGEST_CLIP_BYTES = 1_000_000_000;
+
+/** How large a clip may grow, leaving room for its compressed copy and for the note. */
+export async function roomForClip(): Promise<number> {
+  return Math.min(LARGEST_CLIP_BYTES, Math.floor(((await freeBytes()) ?? Infinity) * 0.4));
+}
 
 /** A stored clip's length, size and thumbnail, as far as they can be read. The clip is kept without them. */
 export async function inspectVideo(path: string): Promise<Partial<Media>> {

@@ -1,0 +1,85 @@
+import { Canvas, Group, Picture } from '@shopify/react-native-skia';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { pictureOf } from '../../device/ink';
+import type { Brush, Sketch, Stroke } from '../../model/sketch';
+import { MEDIA_GROUNDS } from '../../theme/mediaColours';
+import { usePalette } from '../../theme/themes';
+
+interface InkSheetProps {
+  sketch: Sketch;
+  brush: Brush;
+  onStroke: (stroke: Stroke) => void;
+}
+
+function Paper({ sketch, brush, onStroke, scale }: InkSheetProps & { scale: number }): ReactNode {
+  const { t } = useTranslation();
+  const { outlineVariant } = usePalette();
+  const points = useRef<Stroke['points']>([]);
+  const [wetStroke, setWetStroke] = useState<Stroke>();
+  const dryInk = useMemo(() => pictureOf(sketch.strokes), [sketch.strokes]);
+
+  const drawing = useMemo(() => {
+    const reach = ({ x, y }: { x: number; y: number }): void => {
+      points.current.push([Math.round(x / scale), Math.round(y / scale)]);
+      setWetStroke({ ...brush, points: points.current });
+    };
+    const lift = (): void => {
+      if (points.current.length > 0) onStroke({ ...brush, points: points.current });
+      points.current = [];
+      setWetStroke(undefined);
+    };
+    return Gesture.Pan()
+      .withTestId('ink')
+      .runOnJS(true)
+      .minDistance(0)
+      .maxPointers(1)
+      .onBegin(reach)
+      .onStart(reach)
+      .onUpdate(reach)
+      .onFinalize(lift);
+  }, [brush, scale, onStroke]);
+
+  const size = { width: sketch.width * scale, height: sketch.height * scale };
+  return (
+    <GestureDetector gesture={drawing}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('drawing.canvas')}
+        style={[styles.paper, size, { boxShadow: `0 0 0 1px ${outlineVariant}` }]}
+      >
+        <Canvas style={size}>
+          <Group layer transform={[{ scale }]}>
+            <Picture picture={dryInk} />
+            {wetStroke && <Picture picture={pictureOf([wetStroke])} />}
+          </Group>
+        </Canvas>
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** A sheet to draw on with a finger, as large as its room allows. */
+export function InkSheet(props: InkSheetProps): ReactNode {
+  const { width, height } = props.sketch;
+  const [scale, setScale] = useState(0);
+  return (
+    <View
+      testID="ink-sheet"
+      onLayout={({ nativeEvent: { layout } }) =>
+        setScale(Math.min(layout.width / width, layout.height / height))
+      }
+      style={styles.room}
+    >
+      {scale > 0 && <Paper {...props} scale={scale} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1, alignItems: 'center', justifyContent: 'center', margin: 12 },
+  paper: { position: 'absolute', overflow: 'hidden', borderRadius: 12, backgroundColor: MEDIA_GROUNDS.paper },
+});

@@ -1,0 +1,2 @@
+/** Resolves once Skia may be imported. */
+export type LoadCanvasEngine = () => Promise<void>;

@@ -1,0 +1,61 @@
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { pngOf } from '../device/ink';
+import type { Destination } from '../model/destination';
+import type { Attachment } from '../model/entities';
+import { parseSketch, type SHEETS, type Sketch } from '../model/sketch';
+import { mediaOfBlock, replaceMedia } from '../services/media/blocks';
+import { takeInMedia } from '../services/media/intake';
+import { useNotebook } from '../store/notebook';
+import { showFailure } from '../store/notices';
+import { MEDIA_GROUNDS } from '../theme/mediaColours';
+import { cacheKeys } from './cacheKeys';
+import { useMediaPlacer } from './useMediaAdding';
+import { describeBlocks } from './useMediaBlocks';
+
+export interface SavedDrawing {
+  row: Attachment;
+  sketch: Sketch;
+}
+
+export interface SketchJob {
+  kind: keyof typeof SHEETS;
+  destination: Destination;
+  /** The drawing that was reopened, whose block takes the result. */
+  saved?: SavedDrawing;
+}
+
+/** A drawing of the open note, read afresh each time the board opens. */
+export function useSavedDrawing(id: string | undefined): UseQueryResult<SavedDrawing> {
+  const notebook = useNotebook();
+  const read = async (): Promise<SavedDrawing> => {
+    const row = await mediaOfBlock(notebook, id ?? '');
+    return { row, sketch: parseSketch(row.strokesJson) };
+  };
+  return useQuery({ queryKey: cacheKeys.attachment(id ?? ''), queryFn: id ? read : skipToken, gcTime: 0 });
+}
+
+/** Saves a sketch as a PNG with its strokes. A signature has no paper. */
+export function useSketchSaving(
+  { kind, destination, saved }: SketchJob,
+  onSuccess: () => void,
+): UseMutationResult<void, Error, Sketch> {
+  const notebook = useNotebook();
+  const place = useMediaPlacer(destination);
+  const save = async (sketch: Sketch): Promise<void> => {
+    const { width, height } = sketch;
+    const media = await takeInMedia(
+      { base64: pngOf(sketch, kind === 'drawing' ? MEDIA_GROUNDS.paper : undefined) },
+      { kind, mimeType: 'image/png', width, height, strokesJson: JSON.stringify(sketch) },
+    );
+    if (!saved) return void (await place(media));
+    await replaceMedia(notebook, saved.row, media);
+    await describeBlocks(notebook, [saved.row.id]);
+  };
+  return useMutation<void, Error, Sketch>({ mutationFn: save, onSuccess, onError: showFailure });
+}
