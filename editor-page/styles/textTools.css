@@ -1,0 +1,5 @@
+/* Blue, so that it differs from a search's marks in the same note. */
+mark.spoken {
+  background: var(--primary);
+  color: var(--onPrimary);
+}

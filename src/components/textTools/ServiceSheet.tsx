@@ -1,7 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { SourceText } from '../../document/bridge/textTools';
 import { explainFailure } from '../../i18n/failures';
@@ -13,6 +13,8 @@ import { useAnnouncement } from '../access';
 import { BottomSheet } from '../BottomSheet';
 import { StatusStrip } from '../StatusStrip';
 import { WordButton } from '../WordButton';
+
+const BULLET = '•';
 
 export interface SourceSheetProps {
   source: SourceText;
@@ -29,26 +31,22 @@ interface ServiceSheetProps extends SourceSheetProps {
   title: string;
   request: UseMutationResult<string[], Error, void>;
   resultLabel: string;
-  /** Goes before each line that is shown or copied. */
-  bullet?: string;
+  /** Whether the result is shown and copied as bullet points. */
+  isList?: boolean;
   /** Shown after Copy. The last is the main one. */
   uses: ResultUse[];
   /** The request's options. */
   children: ReactNode;
 }
 
-function Passage({ label, text, lines }: { label: string; text: string; lines?: number }): ReactNode {
+function Passage({ label, children }: { label: string; children: ReactNode }): ReactNode {
   const palette = usePalette();
   return (
     <View style={styles.passage}>
       <Text variant="labelLarge" style={{ color: palette.onSurfaceVariant }}>
         {label}
       </Text>
-      <View style={[styles.box, { backgroundColor: palette.surfaceVariant }]}>
-        <Text variant="bodyMedium" numberOfLines={lines}>
-          {text}
-        </Text>
-      </View>
+      <View style={[styles.box, { backgroundColor: palette.surfaceVariant }]}>{children}</View>
     </View>
   );
 }
@@ -59,7 +57,7 @@ export function ServiceSheet({
   source,
   request,
   resultLabel,
-  bullet = '',
+  isList,
   uses,
   onClose,
   children,
@@ -75,7 +73,7 @@ export function ServiceSheet({
     await apply(lines).then(onClose, showFailure);
     isApplying.current = false;
   };
-  const result = lines?.map((line) => bullet + line).join('\n');
+  const result = lines?.map((line) => (isList ? `${BULLET} ${line}` : line)).join('\n');
   const buttons = result ? (
     <>
       <WordButton label={t('common.copy')} onPress={() => copyText(result)} />
@@ -112,19 +110,36 @@ export function ServiceSheet({
           />
         )}
       </View>
-      <Passage
-        label={t(source.isSelection ? 'textService.selection' : 'textService.wholeNote')}
-        text={source.text}
-        lines={4}
-      />
+      <Passage label={t(source.isSelection ? 'textService.selection' : 'textService.wholeNote')}>
+        <ScrollView nestedScrollEnabled tabIndex={0} style={styles.source}>
+          <Text variant="bodyMedium">{source.text}</Text>
+        </ScrollView>
+      </Passage>
       {children}
-      <View aria-live="polite">{result ? <Passage label={resultLabel} text={result} /> : null}</View>
+      <View aria-live="polite">
+        {lines && (
+          <Passage label={resultLabel}>
+            {(isList ? lines : [lines.join('\n')]).map((text, index) => (
+              <View key={index} style={styles.point}>
+                {isList && <Text variant="bodyMedium">{BULLET}</Text>}
+                <Text variant="bodyMedium" style={styles.words}>
+                  {text}
+                </Text>
+              </View>
+            ))}
+          </Passage>
+        )}
+      </View>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  strips: { borderRadius: 8, overflow: 'hidden' },
+  strips: { marginBottom: 2, borderRadius: 8, overflow: 'hidden' },
   passage: { gap: 4, marginVertical: 6 },
-  box: { padding: 12, borderRadius: 8 },
+  box: { gap: 4, padding: 12, borderRadius: 8 },
+  // Half a line shows that there is more.
+  source: { maxHeight: 92 },
+  point: { flexDirection: 'row', gap: 8 },
+  words: { flex: 1 },
 });

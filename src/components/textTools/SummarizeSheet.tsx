@@ -43,9 +43,9 @@ export default function SummarizeSheet({ source, onClose }: SourceSheetProps): R
       source={source}
       request={request}
       resultLabel={t('summarize.result')}
-      bullet="• "
+      isList
       uses={[
-        { label: t('summarize.saveAsNote'), apply: saveAsNote },
+        { label: t('home.newNote'), apply: saveAsNote },
         { label: t('summarize.insertAtTop'), apply: insertAtTop },
       ]}
       onClose={onClose}
