@@ -15,8 +15,9 @@ const untouched = () => ({
   beforeChange: (_action: 'create' | 'write' | 'copy' | 'move' | 'delete', _path: string): void => undefined,
   /** Likewise before each SQL statement that is not a query. */
   beforeStatement: (_statement: string): void => undefined,
-  /** The URI that the folder picker answers with. Null is a user who cancels. */
+  /** The URIs that the pickers answer with. Null is a user who cancels. */
   pickedFolder: `${PROVIDER}/` as string | null,
+  pickedFile: null as string | null,
 });
 
 /** The faked phone's storage: real folders, which are wiped after each test. */

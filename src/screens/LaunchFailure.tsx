@@ -20,7 +20,9 @@ export function LaunchFailure({ failure, onRetry }: { failure: unknown; onRetry:
         hint={t('launch.untouched', { cause: explainFailure(failure) })}
       >
         <WordButton mode="contained" label={t('common.retry')} onPress={onRetry} />
-        <Suspense>{!isInUse && <RecoveryButton onRestored={onRetry} />}</Suspense>
+        <Suspense>
+          {!isInUse && <RecoveryButton label={t('restoring.fromFile')} onRestored={onRetry} />}
+        </Suspense>
       </EmptyNotice>
     </ScreenFrame>
   );

@@ -1,10 +1,13 @@
+import { reloadAppAsync } from 'expo';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBackupTask, useLastBackup, useRestoreTask } from '../../hooks/useBackups';
 import { useTransfer } from '../../hooks/useTransfer';
 import { momentLabel } from '../../i18n/dates';
+import { explainFailure } from '../../i18n/failures';
 import { Refusal } from '../../model/refusal';
 import { WordButton } from '../WordButton';
+import RecoveryButton from './RecoveryButton';
 import { Explanation, SettingsCard } from './SettingsCard';
 import { TransferSheet } from './TransferSheet';
 
@@ -17,6 +20,9 @@ export function BackupCard(): ReactNode {
   const failure = backup.step?.kind === 'failed' && backup.step.failure;
   const isTooLarge =
     failure instanceof Refusal && ['backupTooLarge', 'backupNeedsRoom'].includes(failure.reason);
+  // A database can open and still be too damaged to take a restore.
+  const isDamaged =
+    restore.step?.kind === 'failed' && explainFailure(restore.step.failure) === t('refusals.databaseDamaged');
   return (
     <SettingsCard title={t('backup.title')}>
       <Explanation
@@ -38,7 +44,11 @@ export function BackupCard(): ReactNode {
           )
         }
       />
-      <TransferSheet {...restore} purpose="restore" />
+      <TransferSheet
+        {...restore}
+        purpose="restore"
+        wayOut={isDamaged && <RecoveryButton label={t('restoring.intoNew')} onRestored={reloadAppAsync} />}
+      />
     </SettingsCard>
   );
 }

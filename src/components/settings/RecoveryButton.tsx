@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { recoveryTask } from '../../hooks/useBackups';
 import { useTransfer } from '../../hooks/useTransfer';
 import { WordButton } from '../WordButton';
 import { TransferSheet } from './TransferSheet';
 
-/** Restore from file, on the retry screen. */
-export default function RecoveryButton({ onRestored }: { onRestored: () => void }): ReactNode {
-  const { t } = useTranslation();
+interface RecoveryButtonProps {
+  label: string;
+  onRestored: () => void;
+}
+
+/** Restores a backup into a new database, for when the present one is of no use. */
+export default function RecoveryButton({ label, onRestored }: RecoveryButtonProps): ReactNode {
   const recovery = useTransfer();
   return (
     <>
-      <WordButton label={t('restoring.fromFile')} onPress={() => recovery.run(recoveryTask(onRestored))} />
+      <WordButton label={label} onPress={() => recovery.run(recoveryTask(onRestored))} />
       <TransferSheet {...recovery} purpose="recovery" />
     </>
   );

@@ -7,16 +7,16 @@ const BATCH_BYTES = 500_000;
 
 export const removeScratch = (): Promise<void> => databaseFiles.remove(SCRATCH);
 
-/** Runs `work` with a second database attached as `scratch`, for more rows than memory should hold. */
-export async function withScratch<Result>(sql: Sql, work: () => Promise<Result>): Promise<Result> {
+/** Adds a second database, `scratch`, for more rows than memory should hold. */
+export async function attachScratch(sql: Sql): Promise<void> {
   await sql.run('ATTACH ? AS scratch', [databaseFiles.pathOf(SCRATCH)]);
-  try {
-    await sql.exec(`
-      PRAGMA scratch.journal_mode = MEMORY; PRAGMA scratch.synchronous = OFF; PRAGMA scratch.cache_size = -2000`);
-    return await work();
-  } finally {
-    await sql.exec('DETACH scratch');
-  }
+  await sql.exec(`
+    PRAGMA scratch.journal_mode = MEMORY; PRAGMA scratch.synchronous = OFF; PRAGMA scratch.cache_size = -2000`);
+}
+
+export async function detachScratch(sql: Sql): Promise<void> {
+  const attached = await sql.all("SELECT 1 FROM pragma_database_list WHERE name = 'scratch'");
+  if (attached.length > 0) await sql.exec('DETACH scratch');
 }
 
 /**

@@ -1,4 +1,4 @@
-import { removeScratch, withScratch } from '../../db/backup/scratch';
+import { attachScratch, detachScratch, removeScratch } from '../../db/backup/scratch';
 import type { Database } from '../../db/driver/contract';
 import { cache, documents } from '../../device/files';
 import { oneAtATime } from '../../model/oneAtATime';
@@ -10,15 +10,13 @@ export const BACKUP_FOLDER = 'backup';
 
 const inTurn = oneAtATime();
 
-const removeWorkFiles = (): Promise<void>[] => [
-  removeScratch(),
-  documents.remove(RESTORE_FOLDER),
-  cache.remove(RESTORE_FOLDER),
-];
-
-async function clear(): Promise<void> {
-  await Promise.all([...removeWorkFiles(), cache.remove(BACKUP_FOLDER)]);
+async function removeWorkFiles(): Promise<void> {
+  await removeScratch();
+  await documents.remove(RESTORE_FOLDER);
+  await cache.remove(RESTORE_FOLDER);
 }
+
+const clear = (): Promise<void> => removeWorkFiles().then(() => cache.remove(BACKUP_FOLDER));
 
 /** Frees the space that the last backup, or a restore that was killed, still takes. */
 export const clearWorkspace = (): Promise<void> => inTurn(clear);
@@ -26,8 +24,13 @@ export const clearWorkspace = (): Promise<void> => inTurn(clear);
 /** Runs one backup or restore at a time, with an empty scratch database and empty folders. */
 export function inWorkspace<Result>(db: Database, work: () => Promise<Result>): Promise<Result> {
   return inTurn(async () => {
-    await clear();
-    // What cannot be removed now must not make finished work look failed. The next start removes it.
-    return withScratch(db, work).finally(() => Promise.allSettled(removeWorkFiles()));
+    await detachScratch(db).then(clear);
+    try {
+      await attachScratch(db);
+      return await work();
+    } finally {
+      // What cannot be tidied now must not make finished work look failed. It goes before the next run.
+      await Promise.allSettled([detachScratch(db).then(removeWorkFiles)]);
+    }
   });
 }
