@@ -1,6 +1,8 @@
 // Searches a backup's data.json from a shell: one request a line in, one line of JSON out. See docs/search.md.
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { isPlainObject } from 'es-toolkit/predicate';
+import { attempt } from 'es-toolkit/util';
 import { z } from 'zod';
 import type { Sql } from '../src/db/driver/contract';
 import { findNotes, type SearchCursor } from '../src/db/search/findNotes';
@@ -23,8 +25,13 @@ const REQUEST = z.strictObject({
   pages: optional(z.int().positive()),
 });
 
-/** Any other line is text to search for, even one that starts with a brace. */
-const JSON_REQUEST = /^\s*\{\s*"\w+"\s*:/;
+/** A JSON object with any of a request's fields is one. Every other line is text to search for. */
+function readLine(line: string): unknown {
+  const [, json] = attempt(() => JSON.parse(line.trim()));
+  return isPlainObject(json) && Object.keys(REQUEST.shape).some((field) => field in json)
+    ? json
+    : { text: line };
+}
 
 type Result = Pick<SearchHit, 'id' | 'title' | 'titleMarks' | 'snippet' | 'snippetMarks'>;
 
@@ -36,10 +43,7 @@ function resultOf({ id, fullTitle, fullTitleMarks, snippet, snippetMarks }: Sear
 const messageOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));
 
 async function answer(sql: Sql, line: string): Promise<{ results: Result[] }> {
-  const { pages = 1, ...request } = checked(
-    REQUEST,
-    JSON_REQUEST.test(line) ? JSON.parse(line.trim()) : { text: line },
-  );
+  const { pages = 1, ...request } = checked(REQUEST, readLine(line));
   const results: Result[] = [];
   let cursor: SearchCursor | null | undefined;
   for (let page = 0; page < pages && cursor !== null; page++) {

@@ -2,7 +2,7 @@ import type { Instant } from '../model/entities';
 import type { Database, Sql, SqlValue } from './driver/contract';
 import { indexNote, unindexNotes } from './search/upkeep';
 
-// Filing a note never changes its `updatedAt`.
+// Filing a note never changes its `updatedAt`. A folder or category that no longer exists is left off.
 
 function refile(db: Database, id: string, statement: string, params: SqlValue[]): Promise<void> {
   return db.transaction(async (tx) => {
@@ -15,12 +15,14 @@ export async function pinNote(db: Database, id: string, pinned: boolean): Promis
 }
 
 export function moveNote(db: Database, id: string, folderId: string | null): Promise<void> {
-  return refile(db, id, 'UPDATE notes SET folderId = ? WHERE id = ?', [folderId, id]);
+  const statement = 'UPDATE notes SET folderId = (SELECT id FROM folders WHERE id = ?) WHERE id = ?';
+  return refile(db, id, statement, [folderId, id]);
 }
 
 export function tagNote(db: Database, id: string, categoryId: string, isTagged: boolean): Promise<void> {
   const statement = isTagged
-    ? 'INSERT OR IGNORE INTO noteCategories (noteId, categoryId) VALUES (?, ?)'
+    ? `INSERT OR IGNORE INTO noteCategories (noteId, categoryId)
+       SELECT notes.id, categories.id FROM notes, categories WHERE notes.id = ? AND categories.id = ?`
     : 'DELETE FROM noteCategories WHERE noteId = ? AND categoryId = ?';
   return refile(db, id, statement, [id, categoryId]);
 }

@@ -102,8 +102,10 @@ export function excerptOf(
   const place = (offset: number): number =>
     opening.length + Math.max(0, Math.min(kept.length, offset - start));
   const inView = occurrences.filter((found) => found.end > start && found.start < start + kept.length);
+  const line = opening + kept.replace(/[\t-\r\u2028\u2029]/g, ' ') + closing;
   return {
-    text: opening + kept.replace(/[\t-\r\u2028\u2029]/g, ' ') + closing,
-    marks: spansOf(inView).map((span) => [place(span[0]), place(span[1])]),
+    text: line,
+    // A combining mark that started a line now rests on a space.
+    marks: spansOf(inView).map(([from, to]) => [graphemeStart(line, place(from)), place(to)]),
   };
 }
