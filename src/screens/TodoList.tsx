@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type FlatList } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { EmptyNotice } from '../components/EmptyNotice';
 import { MenuSheet } from '../components/MenuSheet';
@@ -11,21 +11,14 @@ import { RoundButton } from '../components/RoundButton';
 import { ScreenFrame, TitleBar } from '../components/ScreenFrame';
 import { NewItemField } from '../components/todos/NewItemField';
 import { TodoRows } from '../components/todos/TodoRows';
+import type { ListEnd } from '../components/todos/useListEnd';
 import type { ListedItem } from '../db/todoItemTable';
 import { useListSaving, useListTrashing, useTodoList } from '../hooks/useTodos';
 import type { InnerScreen } from '../navigation/routes';
 
-/** How long after an item is added the list keeps to its end as it grows. */
-const FOLLOW_END_MS = 1000;
-
 function ListBody({ listId, items }: { listId: string; items: ListedItem[] }): ReactNode {
   const { t } = useTranslation();
-  const rows = useRef<FlatList<ListedItem>>(null);
-  const addedAt = useRef(0);
-  const showNewItem = (height: number): void => {
-    if (Date.now() - addedAt.current < FOLLOW_END_MS)
-      rows.current?.scrollToOffset({ offset: height, animated: false });
-  };
+  const rows = useRef<ListEnd>(null);
   return (
     <>
       {items.some(({ remindAt }) => remindAt !== null) && <SilenceBanner />}
@@ -38,10 +31,10 @@ function ListBody({ listId, items }: { listId: string; items: ListedItem[] }): R
             hint={t('todos.emptyListHint')}
           />
         ) : (
-          <TodoRows ref={rows} listId={listId} items={items} onResize={showNewItem} />
+          <TodoRows ref={rows} listId={listId} items={items} />
         )}
       </View>
-      <NewItemField listId={listId} onAdd={() => (addedAt.current = Date.now())} />
+      <NewItemField listId={listId} onAdded={() => rows.current?.showNewItem()} />
     </>
   );
 }

@@ -11,7 +11,7 @@ import { RoundButton } from '../RoundButton';
 import { StatusStrip } from '../StatusStrip';
 
 /** The field under a list. It keeps the keyboard up, for one item after another. */
-export function NewItemField({ listId, onAdd }: { listId: string; onAdd: () => void }): ReactNode {
+export function NewItemField({ listId, onAdded }: { listId: string; onAdded: () => void }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
@@ -35,8 +35,7 @@ export function NewItemField({ listId, onAdd }: { listId: string; onAdd: () => v
   // The field empties at once, so that the next item can be typed. One that is not saved comes back.
   const add = (): void => {
     type('');
-    onAdd();
-    adding.mutateAsync(text).catch((error: unknown) => {
+    adding.mutateAsync(text).then(onAdded, (error: unknown) => {
       setText((typedSince) => `${text} ${typedSince}`.trim());
       setFailure(explainFailure(error));
     });

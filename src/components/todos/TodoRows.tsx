@@ -1,6 +1,6 @@
 import { lazy, Suspense, useCallback, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type FlatList } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 import type { ListedItem } from '../../db/todoItemTable';
@@ -9,10 +9,20 @@ import { useMotionMs } from '../../theme/motion';
 import { MenuSheet, type MenuEntry } from '../MenuSheet';
 import { ItemForm } from './ItemForm';
 import { nudge, TodoRow } from './TodoRow';
+import { useListEnd, type ListEnd } from './useListEnd';
 
 const ReminderSheet = lazy(() => import('../reminders/ReminderSheet'));
 
-const idOf = ({ id }: ListedItem): string => id;
+/**
+ * The list learns where a row is when that is laid out. A browser does not report one that only moved, so there
+ * a row's key also depends on the rows above it.
+ */
+function keysOf(items: ListedItem[]): (item: ListedItem, index: number) => string {
+  if (Platform.OS !== 'web') return ({ id }) => id;
+  let extent = 0;
+  const extents = items.map(({ text, dueAt, remindAt }) => (extent += `${text}${dueAt}${remindAt}`.length));
+  return ({ id }, index) => `${id} ${index} ${extents[index - 1]}`;
+}
 
 interface OpenSheet {
   name: 'options' | 'form' | 'reminder';
@@ -20,19 +30,20 @@ interface OpenSheet {
 }
 
 interface TodoRowsProps {
-  ref: Ref<FlatList<ListedItem>>;
+  ref: Ref<ListEnd>;
   listId: string;
   items: ListedItem[];
-  onResize: (height: number) => void;
 }
 
 /** A list's items, and the sheets that they lead to. */
-export function TodoRows({ ref, listId, items, onResize }: TodoRowsProps): ReactNode {
+export function TodoRows({ ref, listId, items }: TodoRowsProps): ReactNode {
   const { t } = useTranslation();
   const motionMs = useMotionMs();
   const { tick, move } = useArranging(listId);
   const removal = useItemRemoval();
   const [sheet, setSheet] = useState<OpenSheet>();
+  const listEnd = useListEnd<ListedItem>(ref, items.length);
+  const keyOf = useMemo(() => keysOf(items), [items]);
   // A sideways swipe is left to the system's Back.
   const upAndDown = useMemo(() => Gesture.Pan().activeOffsetY([-5, 5]), []);
 
@@ -81,10 +92,10 @@ export function TodoRows({ ref, listId, items, onResize }: TodoRowsProps): React
   return (
     <>
       <ReorderableList
-        ref={ref}
+        {...listEnd}
         testID="todo-rows"
         data={items}
-        keyExtractor={idOf}
+        keyExtractor={keyOf}
         renderItem={renderRow}
         onReorder={drop}
         panGesture={upAndDown}
@@ -92,7 +103,6 @@ export function TodoRows({ ref, listId, items, onResize }: TodoRowsProps): React
         initialNumToRender={16}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={(_width, height) => onResize(height)}
         contentContainerStyle={styles.rows}
       />
       {chosen && sheet?.name === 'options' && (
