@@ -107,6 +107,10 @@ for (const phone of PHONES) {
         );
       });
       await home.launch();
+      await home.add('Scan text');
+      await page.getByText('Scanning needs the phone app').waitFor();
+      await inspect(page, 'scan');
+      await home.press('Back');
       await home.row('Osmosis').click();
       await editor.press('More');
       await expect(page.getByRole('menuitem')).toContainText([
