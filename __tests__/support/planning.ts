@@ -1,4 +1,4 @@
-import type { Database } from '../../src/db/driver/contract';
+import type { Database, Sql } from '../../src/db/driver/contract';
 import { writeReminder } from '../../src/db/reminderTable';
 import { appendTodoItem } from '../../src/db/todoItemTable';
 import { writeTodoList } from '../../src/db/todoListTable';
@@ -7,7 +7,7 @@ import type { ReminderOwner } from '../../src/model/reminders';
 import { writeTextNote } from './textNote';
 
 /** Stores a list and its items, whose ids are their words. */
-export async function writeList(db: Database, title: string, items: string[]) {
+export async function writeList(db: Sql, title: string, items: string[]) {
   await writeTodoList(db, { id: title, title }, 1);
   for (const text of items) await appendTodoItem(db, { id: text, listId: title, text }, 1);
 }
