@@ -1,6 +1,7 @@
 import type { Editor } from '@tiptap/core';
 import { undoDepth } from '@tiptap/pm/history';
 import type { MediaCalls } from '../../src/document/bridge/media';
+import { revealCursor } from '../insert';
 import { scroller } from '../look';
 import { mediaBlocks } from './block';
 import { showPreview } from './previews';
@@ -22,7 +23,7 @@ export function mediaCalls(editor: Editor): MediaCalls {
       const matchWasAt = matchTop();
       blocks.forEach((block) => block.describe(factsById.get(block.id), labels));
       // The blocks have grown, which may have pushed the cursor or a search match out of view.
-      if (wereJustAdded) editor.commands.scrollIntoView();
+      if (wereJustAdded) revealCursor(editor);
       else if (matchWasAt !== 0) scroller.scrollBy(0, matchTop() - matchWasAt);
       reportVideoPlace();
     },

@@ -1,4 +1,5 @@
-// These load expo-audio, so whatever runs at the app's start reaches them by `import()`.
+// Reach this file only by `import()`. Metro loads a module at the app's start once two lazy chunks share it.
+export { useAudioRecorder } from 'expo-audio';
 export { setAudioMode } from './mode';
 export { audioLengthMs, closePlayer, openPlayer } from './player';
-export { mayUseMicrophone } from './recording';
+export { mayUseMicrophone, MEMO_OPTIONS, MemoRecording } from './recording';

@@ -1,6 +1,6 @@
 import type { LoadCanvasEngine } from './contract';
 
 export const loadCanvasEngine: LoadCanvasEngine = async () => {
-  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
   await LoadSkiaWeb({ locateFile: (file: string) => `/skia/${file}` });
 };

@@ -16,7 +16,8 @@ const picked = (noteId: string, uris: string[]): NewPictures => ({
 
 /** Android may kill the app while its camera or gallery is in front, so the note that waits is named on disk. */
 export async function pickingFor(noteId: string, pick: () => Promise<string[]>): Promise<NewPictures> {
-  await documents.writeBytes(MARK, new TextEncoder().encode(noteId));
+  // A full disk is reported once there is a picture to store.
+  await documents.writeBytes(MARK, new TextEncoder().encode(noteId)).catch(() => undefined);
   return picked(noteId, await pick().finally(() => documents.remove(MARK)));
 }
 
