@@ -87,6 +87,18 @@ it('shows the banner until notifications are allowed in settings, and then sets 
   await waitFor(() => expect(screen.queryByText(BANNER)).toBeNull());
 });
 
+it('takes back the alarm as a note is deleted, and sets it again on Undo', async () => {
+  system.permission = 'granted';
+  await onPhoneNotebook((db) => writeRemindedNote(db, 'Dentist', FAR_AHEAD));
+  await launchApp();
+  await untilPending(1);
+  fireEvent(screen.getByText('Dentist'), 'longPress');
+  await tap('Delete');
+  await untilPending(0);
+  await tap('Undo');
+  await untilPending(1);
+});
+
 it('says when the system refuses an alarm, and can try again', async () => {
   system.permission = 'granted';
   scheduleNotificationAsync.mockRejectedValueOnce(new Error('busy'));

@@ -29,23 +29,27 @@ export function useSchedule(): void {
   const { data, dataUpdatedAt, error, refetch } = useQuery({
     queryKey: cacheKeys.schedule,
     queryFn: async () => {
-      const status = await schedule.reconcile();
-      useIsSilenced.setState(status.isSilenced);
-      // The alarms are set by now. On a full disk only the times on show lag, until a later run.
+      // The alarms do not depend on this write. On a full disk only the times on show lag, until a later run.
       if (await advanceReminders(db, Date.now()).catch(() => false))
         void cache.invalidateQueries({ predicate: ({ queryKey }) => queryKey !== cacheKeys.schedule });
+      const status = await schedule.reconcile();
+      useIsSilenced.setState(status.isSilenced);
       return status;
     },
   });
 
   useEffect(() => {
+    let offset = new Date().getTimezoneOffset();
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;
       schedule.distrust();
-      void refetch();
+      const offsetBefore = offset;
+      offset = new Date().getTimezoneOffset();
+      // In another time zone, whatever was read by day is out of date too.
+      void (offset === offsetBefore ? refetch() : cache.invalidateQueries());
     });
     return () => subscription.remove();
-  }, [schedule, refetch]);
+  }, [schedule, refetch, cache]);
 
   const nextAt = data?.nextAt;
   useEffect(() => {

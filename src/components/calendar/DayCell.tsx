@@ -38,7 +38,7 @@ export function DayCell({ date, marking, state, onPress }: DayCellProps): ReactN
     >
       <View style={[styles.disc, disc]}>
         <Text
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.3}
           style={[styles.number, { color: selected ? palette.onPrimary : restingColor }]}
         >
           {date.day}
@@ -54,14 +54,14 @@ export function DayCell({ date, marking, state, onPress }: DayCellProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  cell: { alignSelf: 'stretch', alignItems: 'center', gap: 3, height: 48, paddingTop: 3, borderRadius: 12 },
+  cell: { alignSelf: 'stretch', alignItems: 'center', gap: 2, height: 48, paddingTop: 6, borderRadius: 12 },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 34,
-    height: 34,
+    width: 30,
+    height: 30,
     borderWidth: 1,
-    borderRadius: 17,
+    borderRadius: 15,
     overflow: 'hidden',
   },
   number: { ...INTER.medium, fontSize: 15 },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { Text } from 'react-native-paper';
+import { useToday } from '../../hooks/useToday';
 import { monthLabel, weekdayLabel } from '../../i18n/dates';
 import type { Day } from '../../model/entities';
 import { daysOfMonth, firstOfMonth, monthsLater } from '../../model/months';
@@ -37,6 +38,7 @@ interface MonthGridProps {
 export function MonthGrid({ day, dots, onChoose }: MonthGridProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const today = useToday();
   const firstDay = (getCalendars()[0].firstWeekday ?? 1) - 1;
   const marks = daysOfMonth(day).map((each) => [
     each,
@@ -73,6 +75,7 @@ export function MonthGrid({ day, dots, onChoose }: MonthGridProps): ReactNode {
         ))}
       </View>
       <Calendar
+        key={today}
         testID="month-grid"
         initialDate={firstOfMonth(day)}
         firstDay={firstDay}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { useAddingOne } from '../../hooks/useGoals';
@@ -17,7 +17,13 @@ import { WordButton } from '../WordButton';
 
 const BAR_TONES = { active: 'primary', achieved: 'success', archived: 'outline' } as const;
 
-export function GoalCard({ goal, onOptions }: { goal: Goal; onOptions: () => void }): ReactNode {
+interface GoalCardProps {
+  goal: Goal;
+  onEdit: () => void;
+  onOptions: () => void;
+}
+
+export function GoalCard({ goal, onEdit, onOptions }: GoalCardProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const transitionDuration = useMotionMs();
@@ -29,9 +35,15 @@ export function GoalCard({ goal, onOptions }: { goal: Goal; onOptions: () => voi
   return (
     <Panel testID="goal-card">
       <View style={[styles.row, styles.heading]}>
-        <Text variant="titleMedium" numberOfLines={3} style={styles.title}>
-          {title}
-        </Text>
+        <Pressable
+          role="button"
+          onPress={onEdit}
+          style={({ pressed }) => [styles.title, pressed && styles.held]}
+        >
+          <Text variant="titleMedium" numberOfLines={3}>
+            {title}
+          </Text>
+        </Pressable>
         <RoundButton
           icon="dots-vertical"
           size={20}
@@ -80,7 +92,8 @@ export function GoalCard({ goal, onOptions }: { goal: Goal; onOptions: () => voi
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   heading: { alignItems: 'flex-start', marginTop: -10, marginEnd: -12, marginBottom: -4 },
-  title: { flex: 1, marginTop: 12, marginBottom: 8 },
+  title: { flex: 1, paddingVertical: 12 },
+  held: { opacity: 0.5 },
   wide: { flex: 1 },
   track: { height: 8, marginTop: 6, marginBottom: 10, borderRadius: 4, overflow: 'hidden' },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

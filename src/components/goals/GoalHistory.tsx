@@ -34,7 +34,7 @@ export function GoalHistory({ goal, onClose }: { goal: Goal; onClose: () => void
       {entries?.slice(0, shown).map(({ id, delta, at }) => (
         <View key={id} accessible testID="goal-entry" style={styles.entry}>
           <Text variant="bodyLarge" style={styles.delta}>
-            {`${delta < 0 ? '−' : '+'}${amountLabel(Math.abs(delta))} ${goal.unit}`}
+            {`${delta < 0 ? '−' : '+'}${amountLabel(Math.abs(delta))}`}
           </Text>
           <Text variant="bodyMedium" style={muted}>
             {momentLabel(at)}
