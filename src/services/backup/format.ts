@@ -14,10 +14,16 @@ const MEGABYTE = 1_000_000;
 /** jszip writes no zip64, so a backup stays under the older format's 4 GiB and 65,535 entries. */
 export const BACKUP_LIMITS = { bytes: 4000 * MEGABYTE, files: 65_000, itemBytes: 200 * MEGABYTE };
 
+const tooLarge = (): Refusal =>
+  new Refusal('backupTooLarge', { gigabytes: BACKUP_LIMITS.bytes / 1e9, files: BACKUP_LIMITS.files });
+
 /** Writing and reading both pass through here, so the app reads whatever it writes. */
 export function checkLimits(bytes: number, files: number): void {
-  if (bytes <= BACKUP_LIMITS.bytes && files <= BACKUP_LIMITS.files) return;
-  throw new Refusal('backupTooLarge', { gigabytes: BACKUP_LIMITS.bytes / 1e9, files: BACKUP_LIMITS.files });
+  if (bytes > BACKUP_LIMITS.bytes || files > BACKUP_LIMITS.files) throw tooLarge();
+}
+
+export function checkZipSize(bytes: number): void {
+  if (bytes >= 2 ** 32) throw tooLarge();
 }
 
 export async function checkRoom(bytes: number): Promise<void> {

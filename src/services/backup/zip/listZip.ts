@@ -1,7 +1,7 @@
 import ZipEntries, { type Entry } from 'jszip/lib/zipEntries';
 import type { ChunkReader } from '../../../device/files/contract';
 import { Refusal } from '../../../model/refusal';
-import { checkLimits } from '../format';
+import { checkZipSize } from '../format';
 import type { Job } from '../job';
 import type { ZipEntry } from './pourEntry';
 
@@ -12,7 +12,6 @@ const STORED = '\0\0';
 /** The end records, with the longest comment that can follow them. */
 const END_BYTES = 66_000;
 const DIRECTORY_BYTES = 50_000_000;
-const ZIP64_BYTES = 2 ** 32;
 
 const textOf = (bytes: Uint8Array): string => new TextDecoder().decode(bytes);
 
@@ -42,7 +41,7 @@ function parsing(step: () => void): void {
 async function readDirectory(parser: ZipEntries, file: ChunkReader): Promise<Uint8Array> {
   const isZip = textOf(await file.read(0, 2)) === 'PK';
   if (!isZip) throw new Refusal('backupNotZip');
-  if (file.size >= ZIP64_BYTES) checkLimits(file.size, 0);
+  checkZipSize(file.size);
   const end = Math.max(0, file.size - END_BYTES);
   showPart(parser, end, await file.read(end, END_BYTES));
   parsing(() => parser.readEndOfCentral());
