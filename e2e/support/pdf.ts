@@ -1,3 +1,6 @@
+// PDF.js needs these, and Node 20 lacks them.
+import 'core-js/es/array-buffer';
+import 'core-js/es/iterator';
 import { test, type Page } from '@playwright/test';
 
 /** Runs `action`, and resolves to the HTML that the app then asked the browser to print. */

@@ -36,12 +36,12 @@ test('acceptance check 12: PDF export', async ({ page, home, editor }) => {
   await editor.choose('Image');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), editor.choose('Gallery')]);
   await chooser.setFiles(await whiteboardPhoto(page));
-  await editor.body.locator('[data-attachment]').waitFor();
+  await editor.body.locator('[data-look]').waitFor();
   await editor.press('Insert');
   await editor.choose('Audio recording');
   await page.getByText(/^0:0[1-9]$/).waitFor();
   await editor.press('Stop');
-  await expect(editor.body.locator('[data-attachment]')).toHaveCount(2);
+  await expect(editor.body.locator('[data-look]')).toHaveCount(2);
 
   const { text, images } = await exportPdf(editor);
   expect(text).toMatch(/^Lecture\s*Audio recording · 0:0[1-9]$/);
