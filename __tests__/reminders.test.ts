@@ -12,6 +12,7 @@ import { eraseTodoLists } from '../src/db/trashTable';
 import { deleteUndoably } from '../src/db/undoableDelete';
 import { alarmClock } from '../src/device/alarms';
 import { choiceOf } from '../src/model/repeats';
+import { loadBackupData } from '../src/services/backup/load';
 import { ReminderSchedule } from '../src/services/reminders/schedule';
 import { freshNotebook } from './support/notebook';
 import { remind, writeList, writeRemindedNote } from './support/planning';
@@ -186,6 +187,27 @@ it('rings only what is still ahead after a note leaves Trash', async () => {
   await schedule.reconcile();
   await waitUntil('2027-02-01T00:00');
   expect(rings()).toEqual([notes.Ahead]);
+});
+
+it('rings what is still ahead in an old backup, and nothing that it missed', async () => {
+  const reminders = [
+    ['2026-12-01T09:00', 'none', 'scheduled'],
+    ['2026-10-31T08:00', 'monthly', 'scheduled'],
+    ['2027-01-20T09:00', 'none', 'scheduled'],
+    ['2027-01-21T09:00', 'daily', 'cancelled'],
+  ].map(([moment, repeat, state]) => ({
+    id: moment,
+    noteId: 'Pills',
+    fireAt: new Date(moment).toISOString(),
+    repeat,
+    state,
+  }));
+  await writeTextNote(db, 'Pills');
+  await launch();
+  await loadBackupData(db, { reminders }, now);
+  await schedule.reconcile();
+  await waitUntil('2027-02-01T00:00');
+  expect(rings()).toEqual(['2027-01-20T09:00', '2027-01-31T08:00']);
 });
 
 it.each(['none', 'daily'] as const)('leaves alone an alarm that is late: repeat %s', async (repeat) => {
