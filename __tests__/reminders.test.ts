@@ -11,6 +11,7 @@ import { trashTodoList } from '../src/db/todoListTable';
 import { eraseTodoLists } from '../src/db/trashTable';
 import { deleteUndoably } from '../src/db/undoableDelete';
 import { alarmClock } from '../src/device/alarms';
+import { BLANK_BODY } from '../src/document/nodes';
 import { choiceOf } from '../src/model/repeats';
 import { loadBackupData } from '../src/services/backup/load';
 import { ReminderSchedule } from '../src/services/reminders/schedule';
@@ -202,9 +203,10 @@ it('rings what is still ahead in an old backup, and nothing that it missed', asy
     repeat,
     state,
   }));
-  await writeTextNote(db, 'Pills');
+  const createdAt = '2026-10-01T00:00:00Z';
+  const notes = [{ id: 'Pills', bodyJson: JSON.stringify(BLANK_BODY), createdAt, updatedAt: createdAt }];
   await launch();
-  await loadBackupData(db, { reminders }, now);
+  await loadBackupData(db, { notes, reminders }, now);
   await schedule.reconcile();
   await waitUntil('2027-02-01T00:00');
   expect(rings()).toEqual(['2027-01-20T09:00', '2027-01-31T08:00']);

@@ -3,6 +3,7 @@ import { writeList } from '../../__tests__/support/planning';
 import { writeNote } from '../../src/db/noteWrites';
 import { BLANK_BODY } from '../../src/document/nodes';
 import { expect, test } from '../fixtures/planning';
+import { MediaView } from '../pages/MediaView';
 import { fillDisk, putNotebook } from '../support/storage';
 
 /** Keeps each notification that the page shows, since the system's own tray is out of a test's reach. */
@@ -81,6 +82,34 @@ test.describe('reminders', () => {
     await planning.goTo('Notes');
     await expect(home.titles).toHaveText(['half a thought']);
     expect(await notifications.titles()).toHaveLength(2);
+  });
+
+  test('a reminder tapped during a recording waits, and the recording stays in its own note', async ({
+    page,
+    home,
+    planning,
+  }) => {
+    const media = new MediaView(page);
+    const notifications = await watchNotifications(page);
+    await page.context().grantPermissions(['microphone']);
+    await home.launch();
+    await home.startNote();
+    await media.type('Dentist');
+    await media.more('Reminder');
+    await planning.save({ Time: '09:05' });
+    await media.leave();
+    await home.startNote();
+    await media.type('Lecture');
+    await media.insert('Audio recording');
+    await media.recorded(1);
+
+    await page.clock.fastForward('05:00');
+    await expect.poll(notifications.titles).toEqual(['Dentist']);
+    await notifications.tapLatest();
+    await media.press('Stop');
+    await expect(media.body).toHaveText('Dentist');
+    await media.leave();
+    await expect(home.row('Lecture').getByRole('img', { name: 'Has audio' })).toBeVisible();
   });
 
   test('with notifications denied, a reminder is saved under the banner', async ({

@@ -7,7 +7,7 @@ import { Refusal } from './refusal';
 const UNIT_CHARACTERS = 30;
 
 export type GoalField = 'title' | 'target' | 'unit' | 'current';
-export type TypedGoal = Record<GoalField, string>;
+type TypedGoal = Record<GoalField, string>;
 
 interface GoalReading {
   /** Absent if any field is at fault. */

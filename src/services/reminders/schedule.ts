@@ -11,7 +11,7 @@ interface AlarmWording {
   runningOut: string;
 }
 
-export interface ScheduleStatus {
+interface ScheduleStatus {
   nextAt: Instant | undefined;
   /** A reminder is waiting, and the system will not show it. */
   isSilenced: boolean;
