@@ -33,10 +33,8 @@ h2 { font-size: 14pt; }
 h3 { font-size: 12pt; }
 a { color: #2563eb; }
 ul, ol { margin: 0; padding-inline-start: 28pt; }
-.tasks { padding: 0; list-style: none; }
-.tasks > li { padding-left: 18pt; }
-.tasks > li::before { content: ''; float: left; margin: 3pt 0 0 -18pt; width: 9pt; height: 9pt; border: 1px solid; border-radius: 2pt; font-size: 9pt; line-height: 1; text-align: center; }
-.tasks > .done::before { content: '✓'; }
+.tasks > li { list-style-type: '☐ '; }
+.tasks > .done { list-style-type: '☑\ufe0e '; }
 .done > p { color: #666; text-decoration: line-through; }
 blockquote { margin: 6pt 0; padding-left: 10pt; border-left: 3px solid #2563eb; color: #666; }
 code { font: 9.5pt/1.5 ui-monospace, Menlo, monospace; }
