@@ -3,6 +3,9 @@ import { clockOf } from '../../src/model/media';
 import { tellHost } from '../host';
 import { button, element, icon, type BlockFace, type BlockSetting } from './parts';
 
+/** A recorder's count of the length runs a little ahead of its file. */
+const AS_GOOD_AS_ENDED_MS = 500;
+
 /** A voice memo's controls. The sound itself is the app's, since the page cannot reach files. */
 export function audioFace({ facts, labels, removeButton, signal }: BlockSetting): BlockFace {
   const lengthMs = facts.durationMs ?? 0;
@@ -28,7 +31,7 @@ export function audioFace({ facts, labels, removeButton, signal }: BlockSetting)
   const playOrPause = (): void => {
     showPlaying(!isPlaying);
     if (!isPlaying) return tellHost('pauseAudio', null);
-    if (Number(slider.value) >= lengthMs) showPosition(0);
+    if (Number(slider.value) >= lengthMs - AS_GOOD_AS_ENDED_MS) showPosition(0);
     playFromSlider();
   };
 

@@ -4,7 +4,7 @@ import type { Destination } from '../model/destination';
 import type { Media } from '../model/media';
 import { placeMedia, type MediaPlace } from '../services/media/blocks';
 import { takeInMedia } from '../services/media/intake';
-import type { NewPictures } from '../services/media/pendingPick';
+import { placeSurely, type NewPictures } from '../services/media/interruptions';
 import { useNotebook } from '../store/notebook';
 import { showFailure } from '../store/notices';
 import { usePreferences } from './usePreferences';
@@ -29,10 +29,10 @@ export const useIsAddingPictures = (): boolean => useIsMutating(ADDING_PICTURES)
 
 /** Puts what a screen made where it was meant to go when the screen opened. Resolves to whether it was saved. */
 export function useMediaPlacer(destination: Destination): (media: Media) => Promise<boolean> {
-  const { editor } = useNotebook();
+  const notebook = useNotebook();
   const { defaultFolderId } = usePreferences();
-  const [openNoteId] = useState(editor.draft?.id);
+  const [openNoteId] = useState(notebook.editor.draft?.id);
   const { noteId, folderId = defaultFolderId }: Partial<MediaPlace> =
     destination.into === 'openNote' ? { noteId: openNoteId } : destination;
-  return (media) => placeMedia(editor, [media], { noteId, folderId });
+  return (media) => placeSurely(notebook, { media, place: { noteId, folderId } });
 }

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { clearWorkspace } from '../services/backup/workspace';
 import { sweepStrayFiles } from '../services/media/files';
-import { interruptedPick } from '../services/media/pendingPick';
+import { finishPlacing, interruptedPick } from '../services/media/interruptions';
 import { purgeExpired } from '../services/purge';
 import { useNotebook } from '../store/notebook';
 import { showFailure } from '../store/notices';
@@ -11,15 +11,16 @@ import { usePictureAdding } from './useMediaAdding';
 
 /** The work of each start that Home does not wait for. */
 export function useUpkeep(): void {
-  const { db, finder } = useNotebook();
+  const { db, editor, finder } = useNotebook();
   const cache = useQueryClient();
   const addPictures = usePictureAdding();
   useEffect(() => {
     purgeExpired(db, Date.now())
-      .then(() => sweepStrayFiles(db))
+      .then(() => finishPlacing({ db, editor }))
+      .then((isAllSaved) => (isAllSaved ? sweepStrayFiles(db) : undefined))
       .catch(showFailure);
     clearWorkspace().catch(showFailure);
     interruptedPick().then((pictures) => pictures && addPictures(pictures), showFailure);
     finder.mend().then(() => cache.invalidateQueries({ queryKey: cacheKeys.search }), showFailure);
-  }, [db, finder, cache, addPictures]);
+  }, [db, editor, finder, cache, addPictures]);
 }

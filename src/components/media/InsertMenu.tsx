@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { PictureSource } from '../../device/picturePicker';
 import { useCaptureOpener, type CaptureScreen } from '../../hooks/useCaptureScreens';
 import { usePictureAdding } from '../../hooks/useMediaAdding';
-import { pickingFor } from '../../services/media/pendingPick';
+import { pickingFor } from '../../services/media/interruptions';
 import { showFailure } from '../../store/notices';
 import { choosePictures } from '../../store/pictureChoice';
 import type { EditorMenuProps } from '../editor/MoreMenu';

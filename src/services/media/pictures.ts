@@ -29,6 +29,8 @@ async function shownTypeOf(path: string): Promise<string | undefined> {
 const encodingFor = (mimeType = ''): EncodedType =>
   /png|gif|webp/.test(mimeType) ? 'image/png' : 'image/jpeg';
 
+const isTooLarge = (bytes: number | null): boolean => (bytes ?? 0) > LIMITS.fullSizeImageBytes;
+
 const isOwnPreview = (size: Size, bytes: number): boolean =>
   bytes <= PREVIEW.bytes && longestSide(size) <= LIMITS.downscaledImagePixels;
 
@@ -72,9 +74,13 @@ export async function settlePicture(
     const shrunk = (limit: number): Promise<StoredPicture> =>
       storeShrunk(picture, limit, encodingFor(mimeType), nameFile);
     const thumbnailUri = isOwnPreview(picture, bytes) ? null : (await shrunk(PREVIEW.pixels)).localUri;
-    const isTooLarge = bytes > LIMITS.fullSizeImageBytes;
-    if (isTooLarge || !mimeType) {
-      const converted = await shrunk(isTooLarge ? LIMITS.downscaledImagePixels : Infinity);
+    if (isTooLarge(bytes) || !mimeType) {
+      let converted = await shrunk(isTooLarge(bytes) ? LIMITS.downscaledImagePixels : Infinity);
+      // A HEIC photo doubles in size as a JPEG.
+      if (!isTooLarge(bytes) && isTooLarge(await documents.size(converted.localUri))) {
+        await documents.remove(converted.localUri);
+        converted = await shrunk(LIMITS.downscaledImagePixels);
+      }
       await documents.remove(arrival);
       return { ...converted, thumbnailUri };
     }
