@@ -197,7 +197,7 @@ describe('for text of any characters', () => {
         }
       },
     );
-    await fc.assert(property, { seed, numRuns: 300 });
+    await fc.assert(property, { seed, numRuns: 300, endOnFailure: true });
   });
 
   test('a long note that is edited bit by bit is indexed as if it were new', () => {
