@@ -6,6 +6,7 @@ import { runCommand } from './shell';
 
 export const BROWSER_BUILD = 'dist/web';
 
+const CHUNKS = '_expo/static/js/web';
 const STAMP = join(BROWSER_BUILD, '.sources');
 const SOURCES = [
   'src',
@@ -22,6 +23,16 @@ function filesUnder(path: string): string[] {
   return statSync(path).isFile() ? [path] : readdirSync(path).flatMap((name) => filesUnder(join(path, name)));
 }
 
+/** Lets an open page go offline. Like a phone's one bundle, a chunk only defines modules, which run on first use. */
+function includeLazyChunks(): void {
+  const page = join(BROWSER_BUILD, 'index.html');
+  const html = readFileSync(page, 'utf8');
+  const tags = readdirSync(join(BROWSER_BUILD, CHUNKS))
+    .filter((name) => !html.includes(name))
+    .map((name) => `<script src="/${CHUNKS}/${name}" defer fetchpriority="low"></script>`);
+  writeFileSync(page, html.replace('</body>', `${tags.join('')}</body>`));
+}
+
 /** Builds the browser version for production, unless the last build came from the same sources. */
 export function buildForBrowser(): void {
   generateAssets();
@@ -30,5 +41,6 @@ export function buildForBrowser(): void {
   const digest = hash.digest('hex');
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === digest) return;
   runCommand(`npx expo export --platform web --output-dir ${BROWSER_BUILD}`);
+  includeLazyChunks();
   writeFileSync(STAMP, digest);
 }

@@ -1,9 +1,12 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { NoticeBar } from '../components/NoticeBar';
 import { Underlay } from '../components/Overlay';
+import { LoadFailure } from '../components/PagedList';
 import { QuestionDialog } from '../components/QuestionDialog';
+import { ScreenFrame } from '../components/ScreenFrame';
 import { useLaunch } from '../hooks/useLaunch';
 import { usePreferences } from '../hooks/usePreferences';
 import type { Settings } from '../model/settings';
@@ -23,6 +26,17 @@ function Stage({ theme, children }: { theme: Settings['theme']; children: ReactN
       <QuestionDialog />
       <NoticeBar />
     </ThemeRoot>
+  );
+}
+
+/** The open note outlives the screens, so it is still saved, and is there again after Retry. */
+function ScreenFailure({ error, resetErrorBoundary }: FallbackProps): ReactNode {
+  return (
+    <Stage theme={usePreferences().theme}>
+      <ScreenFrame>
+        <LoadFailure failure={error} onRetry={resetErrorBoundary} />
+      </ScreenFrame>
+    </Stage>
   );
 }
 
@@ -50,7 +64,9 @@ export function Launch(): ReactNode {
   return (
     notebook && (
       <NotebookContext value={notebook}>
-        <OpenNotebook />
+        <ErrorBoundary FallbackComponent={ScreenFailure}>
+          <OpenNotebook />
+        </ErrorBoundary>
       </NotebookContext>
     )
   );
