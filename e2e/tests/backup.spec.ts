@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { writeTextNote } from '../../__tests__/support/textNote';
+import { writeFolder } from '../../src/db/folderTable';
 import { trashNote } from '../../src/db/noteFiling';
 import { test as base, expect } from '../fixtures/media';
 import { SettingsView } from '../pages/SettingsView';
@@ -102,6 +103,7 @@ test('the default folder takes new notes, and a shorter retention asks first', a
   settings,
 }) => {
   await putNotebook(page, async (db) => {
+    await writeFolder(db, { id: 'inbox', name: 'Inbox', color: '#2563eb' }, Date.now());
     for (const days of [2, 10]) {
       await writeTextNote(db, `${days} days old`);
       await trashNote(db, `${days} days old`, Date.now() - days * 86_400_000);
@@ -111,8 +113,7 @@ test('the default folder takes new notes, and a shorter retention asks first', a
   await home.goTo('Settings');
   await expect(page.getByText(/^All One Note \d+\.\d+\.\d+$/)).toBeAttached();
   await settings.row('Default folder').click();
-  await settings.press('New folder');
-  await settings.giveName('Inbox');
+  await settings.choose('Inbox', 'radio');
   await expect(settings.row('Default folder')).toContainText('Inbox');
   for (const [answer, days] of [
     ['Cancel', '30 days'],
@@ -151,13 +152,12 @@ for (const phone of PHONES) {
       await expect(settings.sheet).toContainText('It would remove 1 note.');
       await inspect(page, 'offer');
       await settings.press('Replace');
-      await page.screenshot({ path: test.info().outputPath('question.png') });
       await settings.answer('Cancel');
       await settings.press('Merge');
       await settings.restored();
       await mediaFiles(page, { removes: true });
       await settings.backUp();
-      await expect(settings.sheet).toContainText(/4 notes.*4 media files are missing/);
+      await expect(settings.sheet).toContainText(/4\snotes.*4 media files are missing/);
       await inspect(page, 'saved');
       await settings.press('Done');
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { usePalette } from '../../theme/themes';
-import { Glyph } from '../Glyph';
 import { Panel } from '../Panel';
 
 export function SettingsCard({ title, children }: { title: string; children: ReactNode }): ReactNode {
@@ -13,30 +12,6 @@ export function SettingsCard({ title, children }: { title: string; children: Rea
       </Text>
       {children}
     </Panel>
-  );
-}
-
-interface SettingRowProps {
-  label: string;
-  value: string;
-  onPress: () => void;
-}
-
-/** A setting with its value, which opens its choices. It reaches over the card's padding to both edges. */
-export function SettingRow({ label, value, onPress }: SettingRowProps): ReactNode {
-  const palette = usePalette();
-  return (
-    <Pressable
-      role="button"
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, pressed && { backgroundColor: palette.pressed }]}
-    >
-      <View style={styles.words}>
-        <Text variant="bodyLarge">{label}</Text>
-        <Explanation text={value} />
-      </View>
-      <Glyph name="chevron-right" />
-    </Pressable>
   );
 }
 
@@ -56,12 +31,4 @@ export function Explanation({ heading, text }: { heading?: string; text: string 
 const styles = StyleSheet.create({
   card: { gap: 8, marginVertical: 8, padding: 16 },
   heading: { fontSize: 17 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: -16,
-    paddingHorizontal: 16,
-    paddingVertical: 4,
-  },
-  words: { flex: 1 },
 });

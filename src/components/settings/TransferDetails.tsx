@@ -23,6 +23,7 @@ export function ProgressDetails({ stage, fraction }: Progress): ReactNode {
         <ProgressBar
           key={stage}
           aria-label={label}
+          aria-valuenow={fraction === null ? undefined : Math.round(fraction * 100)}
           progress={fraction ?? 0}
           indeterminate={fraction === null}
           style={styles.bar}

@@ -16,7 +16,9 @@ const SHOWN_LISTS = [
 
 function countsLabel(counts: Partial<Record<ListName, number>>): string {
   const lists = SHOWN_LISTS.filter((list) => counts[list]);
-  return lists.map((list) => i18n.t(`backup.counts.${list}`, { count: counts[list] })).join(', ');
+  const labels = lists.map((list) => i18n.t(`backup.counts.${list}`, { count: counts[list] }));
+  // A line never breaks between a number and its word.
+  return labels.map((label) => label.replace(' ', '\u00a0')).join(', ');
 }
 
 /** "3 notes, 1 folder". */

@@ -112,5 +112,5 @@ export const cache: FileArea = areaAt('cache');
 
 export const freeBytes: FreeBytes = async () => {
   const { quota, usage = 0 } = await navigator.storage.estimate();
-  return quota === undefined ? null : quota - usage;
+  return quota === undefined ? null : Math.max(0, quota - usage);
 };
