@@ -1,5 +1,8 @@
 import { AnyView } from './AnyView';
 
+const TOUCH_PHASES = ['touchStart', 'touchMove', 'touchEnd'] as const;
+const MOUSE_PHASES = ['mousePressed', 'mouseMoved', 'mouseReleased'] as const;
+
 /** The calendar, to-dos, goals and the Reminder sheet. */
 export class PlanningView extends AnyView {
   readonly plans = this.page.getByTestId('plan-preview');
@@ -51,17 +54,24 @@ export class PlanningView extends AnyView {
     await this.field('New item').press('Enter');
   }
 
-  async drag(item: string, distance: number) {
+  async drag(item: string, distance: number, pointer: 'mouse' | 'finger') {
     const grip = this.rows.filter({ hasText: item }).getByTestId('todo-grip');
     await grip.hover();
-    const { x, y } = (await grip.boundingBox())!;
-    await this.page.mouse.down();
+    const corner = (await grip.boundingBox())!;
+    const devtools = await this.page.context().newCDPSession(this.page);
+    const send = (phase: 0 | 1 | 2, moved: number) => {
+      const spot = { x: corner.x + 24, y: corner.y + 24 + moved };
+      return pointer === 'finger'
+        ? devtools.send('Input.dispatchTouchEvent', { type: TOUCH_PHASES[phase], touchPoints: [spot] })
+        : devtools.send('Input.dispatchMouseEvent', { type: MOUSE_PHASES[phase], button: 'left', ...spot });
+    };
+    await send(0, 0);
     await this.page.locator('[style*="z-index: 999"]').waitFor();
     for (let step = 1; step <= 12; step++) {
-      await this.page.mouse.move(x + 24, y + 24 + (distance * step) / 12);
+      await send(1, (distance * step) / 12);
       await this.page.evaluate(() => new Promise(requestAnimationFrame));
     }
-    await this.page.mouse.up();
+    await send(2, distance);
   }
 
   async setGoal(values: Record<string, string>) {

@@ -1,7 +1,7 @@
 import { getCalendars } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { Text } from 'react-native-paper';
 import { useToday } from '../../hooks/useToday';
@@ -28,6 +28,13 @@ const FROM_SUNDAY = daysOfMonth('2023-01-01');
 
 const NoHeader = (): null => null;
 
+/** 0 for Sunday. A phone counts its days from Sunday as 1, and a browser from Monday as 1. */
+function firstDayOfWeek(): number {
+  const { firstWeekday } = getCalendars()[0];
+  if (!firstWeekday) return 0;
+  return Platform.OS === 'web' ? firstWeekday % 7 : firstWeekday - 1;
+}
+
 interface MonthGridProps {
   /** The chosen day. The grid shows its month. */
   day: Day;
@@ -39,7 +46,7 @@ export function MonthGrid({ day, dots, onChoose }: MonthGridProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const today = useToday();
-  const firstDay = (getCalendars()[0].firstWeekday ?? 1) - 1;
+  const firstDay = firstDayOfWeek();
   const marks = daysOfMonth(day).map((each) => [
     each,
     { selected: each === day, dots: dots?.[each]?.map((key) => ({ key, color: palette[DOT_TONES[key]] })) },

@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import type { ListedItem } from '../../db/todoItemTable';
 import { i18n } from '../../i18n';
@@ -15,6 +15,9 @@ import { SmallTag } from '../SmallTag';
 
 /** Short enough to feel like a grab, and long enough that a flick on the handle lifts nothing. */
 const GRAB_MS = 80;
+
+/** A browser would take a finger on the handle for scrolling, and cancel the drag. */
+const NO_BROWSER_SCROLL = Platform.select<object>({ web: { touchAction: 'none' } });
 
 interface TodoRowProps {
   item: ListedItem;
@@ -57,7 +60,7 @@ export const TodoRow = memo(function TodoRow({ item, onTick, onEdit, onOptions }
         tabIndex={-1}
         delayLongPress={GRAB_MS}
         onLongPress={lift}
-        style={styles.target}
+        style={[styles.target, NO_BROWSER_SCROLL]}
       >
         <Glyph name="drag-horizontal-variant" size={20} />
       </Pressable>
