@@ -29,6 +29,8 @@ const ELLIPSIS = '…';
 const FIRST_WIDE_CHARACTER = 0x2e80;
 const WIDE = /[\u2e80-\uffff]/;
 const LONGEST_WORD = 20;
+/** Only text without any break between its words has more in one passage. */
+const MOST_STRETCHES_TRIED = 1000;
 
 /** The offset that lies `columns` after `from`, or before it when negative. */
 function offsetBy(text: string, from: number, columns: number): number {
@@ -45,7 +47,7 @@ function offsetBy(text: string, from: number, columns: number): number {
 function bestStretch(occurrences: Occurrence[], reach: number, shownElsewhere: Term[]): Span {
   let best: Span = [0, 0];
   let bestScore = 0;
-  occurrences.forEach(({ start }, first) => {
+  occurrences.slice(0, MOST_STRETCHES_TRIED).forEach(({ start }, first) => {
     const seen: Term[] = [];
     let score = 0;
     let end = start;

@@ -25,7 +25,7 @@ const WORD_START = new RegExp(
 /** Starts from the joiner, which is rare, and looks back from there. */
 const COMPOUND = new RegExp(`${JOINER}(?<=(${LETTER}+).)${LETTER}+(?:${JOINER}${LETTER}+)*`, 'gu');
 const JOINERS = new RegExp(JOINER, 'g');
-const UNSPACED_PAIR = new RegExp(`${UNSPACED}(?=(${UNSPACED}))`, 'gu');
+const UNSPACED_RUN = new RegExp(`${UNSPACED}+`, 'gu');
 /** A far quicker test than the exact one. No unspaced script comes before Thai in Unicode. */
 const THAI_OR_LATER = /[\u0e00-\uffff]/;
 const STARTS_UNSPACED = new RegExp(`^${UNSPACED}`, 'u');
@@ -44,7 +44,10 @@ export function startsUnspaced(words: string): boolean {
 
 /** Breaks each unspaced run into overlapping pairs and its last character, so that an index can find any part. */
 export function inPairs(words: string): string {
-  return THAI_OR_LATER.test(words) ? words.replace(UNSPACED_PAIR, '$&$1 ') : words;
+  if (!THAI_OR_LATER.test(words)) return words;
+  return words.replace(UNSPACED_RUN, (run) =>
+    [...run].map((letter, index, letters) => letter + (letters[index + 1] ?? '')).join(' '),
+  );
 }
 
 export interface Compound {
