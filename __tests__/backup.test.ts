@@ -108,12 +108,17 @@ it('gives every entity and every media byte back on an empty app', async () => {
   await fc.assert(roundTrip, { seed: 5, numRuns: 15 });
 });
 
-it('carries more notes than one batch, and a note of the greatest length', async () => {
+it('carries more notes and files than one batch, and a note of the greatest length', async () => {
   const db = await newPhone();
-  for (let index = 0; index < 600; index++) await putNote(db, { id: `note ${index}` });
+  for (let index = 0; index < 600; index++)
+    await putNote(db, {
+      id: `note ${index}`,
+      media: index % 5 ? [] : [storedMedia(`é${index}`, `${index}`)],
+    });
   await putNote(db, { id: 'Longest', text: 'é 预算 🧪 '.padEnd(100, 'word ').repeat(10_000) });
   const before = await contentsOf(db);
-  const { zip } = await saveBackup(db);
+  const { zip, path } = await saveBackup(db);
+  expect(String(execFileSync('unzip', ['-tq', path]))).toMatch(/^No errors detected/);
   const restored = await newPhone();
   await restoreZip(restored, zip);
   expect(await contentsOf(restored)).toEqual(before);

@@ -71,7 +71,7 @@ describe('Replace', () => {
     expect(filesUnder('document/media')).toHaveLength(4);
   });
 
-  it.skip('mends a damaged search index', async () => {
+  it('mends a damaged search index', async () => {
     await db.exec("UPDATE searchTexts_data SET block = x'ff'; DROP TABLE searchTexts_config");
     db = await startPhone();
     await restoreZip(db, zip);

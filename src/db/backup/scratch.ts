@@ -3,7 +3,7 @@ import { databaseFiles } from '../driver/open';
 
 const SCRATCH = 'scratch.db';
 const BATCH_ROWS = 500;
-const BATCH_BYTES = 100_000;
+const BATCH_BYTES = 250_000;
 
 export const removeScratch = (): Promise<void> => databaseFiles.remove(SCRATCH);
 

@@ -13,7 +13,8 @@ const STORED = '\0\0';
 const END_BYTES = 66_000;
 const DIRECTORY_BYTES = 50_000_000;
 
-const textOf = (bytes: Uint8Array): string => new TextDecoder().decode(bytes);
+const decoder = new TextDecoder();
+const textOf = (bytes: Uint8Array): string => decoder.decode(bytes);
 
 /** Shows jszip the part of the archive that begins at `start`, as if it had the whole. */
 function showPart(parser: ZipEntries, start: number, bytes: Uint8Array): void {
@@ -94,7 +95,9 @@ export async function listZip(file: ChunkReader, job: Job): Promise<ZipEntry[]> 
   const directory = await readDirectory(parser, file);
   const entries: ZipEntry[] = [];
   let nameAt = CENTRAL_HEADER_BYTES;
-  for (const entry of parser.files) {
+  // The parser's entries are large, so each is let go once it has been read.
+  const unread = parser.files.reverse();
+  for (let entry = unread.pop(); entry; entry = unread.pop()) {
     entries.push(await locate(parser, file, entry));
     // No checksum covers a name, and a damaged one would pass for a missing file. But each is stored twice.
     if (entry.fileName.some((byte, index) => byte !== directory[nameAt + index])) {
