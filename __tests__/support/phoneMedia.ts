@@ -6,7 +6,7 @@ import { phoneDisk } from './phoneDisk';
 const SIGNATURES = { jpeg: '\xFF\xD8\xFF', png: '\x89PNG', heic: '\0\0\0\x18ftypheic' };
 const SIGNATURE_BYTES = 16;
 
-export interface FakeContent {
+interface FakeContent {
   format: string;
   width?: number;
   height?: number;

@@ -62,7 +62,9 @@ export class MediaBlock implements NodeView {
     this.draw(facts.kind, FACES[facts.kind]({ facts, labels, removeButton, signal }));
     // A video plays without its thumbnail.
     if (facts.kind !== 'video')
-      dom.querySelector('img')?.addEventListener('error', () => explain(labels.unreadable));
+      dom
+        .querySelector('img')
+        ?.addEventListener('error', ({ message }) => explain(message ?? labels.unreadable));
   }
 
   stopEvent({ target }: Event): boolean {

@@ -40,12 +40,12 @@ export function loadWhenNear(image: HTMLImageElement, id: string, signal: AbortS
   });
 }
 
-export const showPreview: MediaCalls['showPreview'] = ({ id, dataUri }) => {
+export const showPreview: MediaCalls['showPreview'] = (preview) => {
   for (const image of waiting) {
-    if (ids.get(image) !== id) continue;
+    if (ids.get(image) !== preview.id) continue;
     waiting.delete(image);
-    if (dataUri) image.setAttribute('src', dataUri);
-    else image.dispatchEvent(new Event('error'));
+    if ('dataUri' in preview) image.setAttribute('src', preview.dataUri);
+    else image.dispatchEvent(new ErrorEvent('error', { message: preview.trouble }));
   }
   isAsking = false;
   askForNext();

@@ -111,6 +111,8 @@
   opacity: 0;
 }
 
+/* Dark lines on a transparent picture would vanish in the dark theme. */
+[data-look='image'] .preview,
 .media:is([data-look='drawing'], [data-look='signature']) {
   background: var(--paper);
 }

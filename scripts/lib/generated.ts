@@ -1,3 +1,4 @@
+import { execSync } from 'node:child_process';
 import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { buildSync } from 'esbuild';
 
@@ -36,14 +37,9 @@ function generateSqliteWorker(): void {
   copyFileSync(require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'), 'public/sqlite/sqlite3.wasm');
 }
 
-function copyCanvasEngine(): void {
-  mkdirSync('public/skia', { recursive: true });
-  copyFileSync(require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'), 'public/skia/canvaskit.wasm');
-}
-
 /** Writes the files that the app needs and Metro cannot build. */
 export function generateAssets(): void {
   generateEditorPage();
   generateSqliteWorker();
-  copyCanvasEngine();
+  execSync('npx --no setup-skia-web public/skia');
 }

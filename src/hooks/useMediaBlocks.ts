@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { i18n } from '../i18n';
-import { factsOfBlocks, mediaOfBlock, type Editing } from '../services/media/blocks';
+import { explainFailure } from '../i18n/failures';
+import { factsOfBlocks, previewOfBlock, type Editing } from '../services/media/blocks';
 import { MemoPlayer } from '../services/media/memoPlayer';
-import { previewDataUri } from '../services/media/pictures';
 import { useNotebook } from '../store/notebook';
 import { showFailure } from '../store/notices';
 import { usePictureAdding } from './useMediaAdding';
@@ -18,11 +18,11 @@ export async function describeBlocks(editing: Editing, ids: string[]): Promise<v
 }
 
 async function sendPreview(editing: Editing, id: string): Promise<void> {
-  // The block says so itself when there is none.
-  const dataUri = await mediaOfBlock(editing, id)
-    .then(previewDataUri)
-    .catch(() => null);
-  editing.editor.page.tell('showPreview', { id, dataUri });
+  const preview = await previewOfBlock(editing, id).then(
+    (dataUri) => ({ id, dataUri }),
+    (failure) => ({ id, trouble: explainFailure(failure) }),
+  );
+  editing.editor.page.tell('showPreview', preview);
 }
 
 /** Does for the page's media blocks what needs files or the database. */

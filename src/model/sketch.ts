@@ -52,7 +52,7 @@ export function parseSketch(strokesJson: string | null): Sketch {
 export const hasInk = (strokes: Stroke[]): boolean => strokes.some(({ tool }) => tool !== 'eraser');
 
 /** What was done on the board, in order. Those from `done` on have been undone. */
-export interface SketchHistory {
+interface SketchHistory {
   steps: (Stroke | 'clear')[];
   done: number;
 }

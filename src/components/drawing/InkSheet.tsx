@@ -39,6 +39,7 @@ function Paper({ sketch, brush, onStroke, scale }: InkSheetProps & { scale: numb
       .onBegin(reach)
       .onStart(reach)
       .onUpdate(reach)
+      .onEnd((last, wasLifted) => wasLifted && reach(last))
       .onFinalize(lift);
   }, [brush, scale, onStroke]);
 

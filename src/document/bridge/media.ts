@@ -3,6 +3,7 @@ import type { Attachment, AttachmentKind } from '../../model/entities';
 export const PLAYBACK_RATES = [1, 1.5, 2] as const;
 
 export type BlockFacts = Pick<Attachment, 'id' | 'kind' | 'durationMs' | 'width' | 'height'> & {
+  /** Known only of audio and video. A picture's file is looked for with its preview. */
   isMissing: boolean;
 };
 
@@ -31,7 +32,7 @@ export interface MediaCalls {
   /** Fills the blocks with these ids. One without facts has no row. */
   describeMedia(description: { ids: string[]; facts: BlockFacts[]; labels: BlockLabels }): void;
   /** The answer to `previewWanted`, without which no other is asked for. */
-  showPreview(preview: { id: string; dataUri: string | null }): void;
+  showPreview(preview: { id: string } & ({ dataUri: string } | { trouble: string })): void;
   showPlayback(playback: Playback): void;
 }
 

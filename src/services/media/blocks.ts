@@ -10,6 +10,7 @@ import { Refusal } from '../../model/refusal';
 import type { EditorSession } from '../editor/session';
 import { removeUnusedFiles } from './files';
 import { noteWithMedia } from './intake';
+import { previewDataUri } from './pictures';
 
 export interface Editing {
   db: Sql;
@@ -39,10 +40,17 @@ export async function addressOfBlock(editing: Editing, id: string): Promise<stri
   return documents.address(localUri).catch(() => Promise.reject(new Refusal('mediaMissing')));
 }
 
+export async function previewOfBlock(editing: Editing, id: string): Promise<string> {
+  const media = await mediaOfBlock(editing, id);
+  const [dataUri, bytes] = await Promise.all([previewDataUri(media), documents.size(media.localUri)]);
+  if (bytes === null) throw new Refusal('mediaMissing');
+  return dataUri;
+}
+
 export async function factsOfBlocks(editing: Editing, ids: string[]): Promise<BlockFacts[]> {
   return Promise.all(
     (await shownMedia(editing, ids)).map(async ({ id, kind, durationMs, width, height, localUri }) => {
-      const isMissing = (await documents.size(localUri)) === null;
+      const isMissing = (kind === 'audio' || kind === 'video') && (await documents.size(localUri)) === null;
       return { id, kind, durationMs, width, height, isMissing };
     }),
   );

@@ -105,11 +105,12 @@ export async function previewDataUri(
 ): Promise<string> {
   const { kind, localUri, thumbnailUri } = media;
   const hasPreview = thumbnailUri !== null && (await documents.size(thumbnailUri)) !== null;
+  const bytes = hasPreview || kind === 'video' || kind === 'audio' ? null : await documents.size(localUri);
+  if (!hasPreview && bytes === null) throw new Refusal('mediaMissing');
   const path = hasPreview ? thumbnailUri : localUri;
-  const bytes = hasPreview || (kind !== 'video' && kind !== 'audio') ? await documents.size(path) : null;
-  if (bytes === null) throw new Refusal('mediaMissing');
-  const mimeType = await shownTypeOf(path);
-  return mimeType && !pixels && (hasPreview || bytes <= PREVIEW.bytes)
-    ? `data:${mimeType};base64,${await documents.readBase64(path)}`
+  const isLight = !pixels && (bytes ?? 0) <= PREVIEW.bytes;
+  const [mimeType, base64] = await Promise.all([shownTypeOf(path), isLight && documents.readBase64(path)]);
+  return mimeType && base64
+    ? `data:${mimeType};base64,${base64}`
     : shrunkDataUri(await documents.address(path), encodingFor(mimeType), pixels);
 }
