@@ -161,6 +161,10 @@ describe('restores the same from a backup', () => {
       'whose JSON was saved with a byte order mark and CRLF',
       resaved((text) => `\ufeff${text.replaceAll('\n', '\r\n')}`),
     ],
+    [
+      'whose times are spelt another way',
+      resaved((text) => text.replaceAll('T12:00:00.000Z', ' 13:00:00+0100')),
+    ],
     ['whose JSON was saved as ASCII', resaved((text) => text.replace(/[\u0080-\uffff]/g, escaped))],
     ['whose JSON was saved as UTF-16 LE', resaved(utf16)],
     ['whose JSON was saved as UTF-16 BE', resaved((text) => utf16(text).swap16())],

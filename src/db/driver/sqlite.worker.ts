@@ -22,6 +22,15 @@ function claimStorage(): Promise<boolean> {
   });
 }
 
+/** sqlite-wasm calls a write that the browser refuses an I/O error, where a phone says that the disk is full. */
+function namingFullDisk<Result>(write: () => Result): Result {
+  try {
+    return write();
+  } catch (error) {
+    throw String(error).includes('SQLITE_IOERR:') ? new Error('database or disk is full') : error;
+  }
+}
+
 async function openPool(): Promise<SAHPoolUtil> {
   const pool = await (await sqlite).installOpfsSAHPoolVfs({ initialCapacity: 12 });
   await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILES);
@@ -43,8 +52,8 @@ async function open(name: string): Promise<Connection & ProxyMarked> {
   return proxy<Connection>({
     all: async <Row>(sql: string, params?: readonly SqlValue[]) =>
       db.selectObjects(sql, bound(params)) as Row[],
-    run: async (sql, params) => db.exec({ sql, bind: bound(params) }).changes(),
-    exec: async (script) => void db.exec(script),
+    run: async (sql, params) => namingFullDisk(() => db.exec({ sql, bind: bound(params) })).changes(),
+    exec: async (script) => void namingFullDisk(() => db.exec(script)),
     close: async () => db.close(),
   });
 }

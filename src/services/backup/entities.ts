@@ -37,8 +37,12 @@ export type ListName = keyof BackupEntities;
 const text = z.string().overwrite(storable);
 const id = text.min(1);
 const day = z.iso.date('Expected a day such as 2026-03-31');
-export const instant = z.iso
-  .datetime({ offset: true, local: true, error: 'Expected a time such as 2026-03-31T09:30:00Z' })
+const TIME_EXPECTED = 'Expected a time such as 2026-03-31T09:30:00Z';
+export const instant = z
+  .string(TIME_EXPECTED)
+  // Other tools write a space for the T, and an offset without its colon.
+  .overwrite((time) => time.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true, local: true, error: TIME_EXPECTED }))
   .transform((iso) => Date.parse(iso));
 
 /** Purging deletes the file at this path, so it must not lead out of the media folder. */
@@ -53,7 +57,7 @@ const sortIndex = z.number().default(0);
 const note = z
   .object({
     id,
-    title: text.default(''),
+    title: text.nullish().transform((title) => title ?? ''),
     bodyJson: text,
     plainText: z.string().nullish(),
     folderId: orNull(id),

@@ -45,9 +45,6 @@ interface Snapshot extends Pick<Packed, 'counts'> {
   dataBytes: number;
 }
 
-/** The room that even an empty notebook's snapshot should have. */
-const LEAST_BYTES = 1_000_000;
-
 /** A file was removed after the snapshot, as a clip is once it has been compressed. */
 class Outdated extends Error {}
 
@@ -78,7 +75,6 @@ async function pack(
   { job, now, withoutVideos }: BackupRequest,
 ): Promise<Packed> {
   job.begin('preparing');
-  await checkRoom(LEAST_BYTES);
   const { counts, dataBytes, paths, settings } = await db.transaction((tx) =>
     takeSnapshot(tx, withoutVideos),
   );
