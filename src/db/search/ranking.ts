@@ -23,29 +23,35 @@ const MONTH_MS = 30 * 86_400_000;
 const RECENCY = new Fragment(`(1 + 2.0 * ${MONTH_MS} / (${MONTH_MS} +
   abs((SELECT updatedAt FROM searchEntries ORDER BY slot DESC LIMIT 1) - updatedAt)))`);
 
-/** The ways to match, each as its weight and its FTS5 expressions. The first finds every match. */
-function tiersOf({ terms, words }: Search): [weight: number, expressions: string[]][] {
-  const prefixes = termExpressions(terms);
+/** The ways to match better than by prefixes alone, each as its weight and its FTS5 expressions. */
+function closerTiers({ terms, words }: Search): [weight: number, expressions: string[]][] {
   const wholeWords = termExpressions(terms, 'whole');
-  const tiers: [number, string[]][] = [[WEIGHTS.prefixes, prefixes]];
-  if (wholeWords.join() !== prefixes.join()) tiers.push([WEIGHTS.wholeWords, wholeWords]);
+  const tiers: [number, string[]][] = [];
+  if (wholeWords.join() !== termExpressions(terms).join()) tiers.push([WEIGHTS.wholeWords, wholeWords]);
   if (terms.length > 1) tiers.push([WEIGHTS.phrase, [phraseExpression(words, 'prefix')]]);
   return tiers;
 }
 
+/** Higher for a shorter title, or for a shorter body with some of the terms in its title. */
+function fitIn(table: WordTable, { terms }: Search): Fragment {
+  if (table === 'searchTitles') return fragment`1.0 / (length(titleWords) + 30)`;
+  const inTitle = tellingTerms(terms).map((term) => holdsTerm('titleWords', term));
+  return fragment`(1.0 + ${joinFragments(inTitle, ' + ')}) / (size + 100)`;
+}
+
 /** A JSON list of the best slots in a table. One that is in several tiers is listed once for each. */
 function bestIn(table: WordTable, search: Search): Fragment {
-  const pools = tiersOf(search).map(
-    ([weight, expressions]) => fragment`SELECT slot, ${weight} AS weight FROM (
-      ${selectMatches(table, search, { expressions })} ORDER BY 1 DESC LIMIT ${new Fragment(`${POOL}`)})`,
+  // Fewer than two matches need no ranking, and a limit of 0 spares the look-up.
+  const closer = closerTiers(search).map(
+    ([weight, expressions]) => fragment`UNION ALL SELECT slot, ${weight} FROM (
+      ${selectMatches(table, search, { expressions })}
+      ORDER BY 1 DESC LIMIT (SELECT iif(count(*) > 1, ${POOL}, 0) FROM pool))`,
   );
-  const inTitle = tellingTerms(search.terms).map((term) => holdsTerm('titleWords', term));
-  const fit =
-    table === 'searchTitles'
-      ? fragment`1.0 / (length(titleWords) + 30)`
-      : fragment`(1.0 + ${joinFragments(inTitle, ' + ')}) / (size + 100)`;
-  return fragment`(SELECT json_group_array(slot ORDER BY weight * ${RECENCY} * ${fit} DESC, slot DESC)
-    FROM (${joinFragments(pools, ' UNION ALL ')}) CROSS JOIN searchEntries USING (slot))`;
+  return fragment`(
+    WITH pool AS MATERIALIZED (${selectMatches(table, search)} ORDER BY 1 DESC LIMIT ${new Fragment(`${POOL}`)})
+    SELECT json_group_array(slot ORDER BY weight * ${RECENCY} * ${fitIn(table, search)} DESC, slot DESC)
+    FROM (SELECT slot, ${WEIGHTS.prefixes} AS weight FROM pool ${joinFragments(closer, ' ')})
+      CROSS JOIN searchEntries USING (slot))`;
 }
 
 function newestIn(table: WordTable, search: Search, limit = -1): Fragment {
@@ -84,7 +90,9 @@ export async function startOrder(sql: Sql, search: Search, text: string): Promis
     search.terms.length === 0
       ? fragment`SELECT '[[],[],' || ${newestIn('searchTexts', search, POOL)} || ']' AS lists`
       : fragment`WITH best AS MATERIALIZED (SELECT ${bestIn('searchTitles', search)} AS titles)
-          SELECT '[' || concat_ws(',', ${exactTitles(search, text)}, titles,
+          SELECT '[' || concat_ws(',',
+            iif(json_array_length(titles) > 1, ${exactTitles(search, text)}, '[]'),
+            titles,
             CASE WHEN (SELECT count(DISTINCT value) FROM json_each(titles)) <= ${HITS_PER_PAGE}
               THEN ${bestIn('searchTexts', search)} END) || ']' AS lists
           FROM best`,
