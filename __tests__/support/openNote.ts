@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { readContent } from '../../src/db/noteReads';
 import type { NoteEdit } from '../../src/db/noteWrites';
 import { launchApp, loadedEditor, onPhoneNotebook, tap } from './app';
@@ -20,5 +20,6 @@ export async function chooseFromMore(entry: string) {
 }
 
 export async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }

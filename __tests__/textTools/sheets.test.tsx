@@ -1,5 +1,5 @@
 import { network } from '@react-native-community/netinfo';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listNotes } from '../../src/db/noteReads';
 import { onPhoneNotebook, tap } from '../support/app';
 import { chooseFromMore, openLabNote, pressButton, storedLabNote } from '../support/openNote';
@@ -35,11 +35,12 @@ it.each(['Translate', 'Summarize'])(
     (await send(tool)).refuse();
     expect(await screen.findByText(/refused the request/)).toBeVisible();
 
-    const timers = jest.spyOn(globalThis, 'setTimeout');
-    await send(tool);
-    const [timeOut] = timers.mock.calls.find(([, delay]) => delay === 15_000);
-    timers.mockRestore();
-    timeOut();
+    jest.useFakeTimers();
+    fireEvent.press(screen.getByRole('button', { name: tool }));
+    await act(() => jest.advanceTimersByTimeAsync(14_999));
+    expect(screen.queryByText(/did not answer/)).toBeNull();
+    await act(() => jest.advanceTimersByTimeAsync(1));
+    jest.useRealTimers();
     expect(await screen.findByText(/did not answer within 15 seconds/)).toBeVisible();
 
     await send(tool);

@@ -14,27 +14,26 @@ export interface ScanProgress {
   /** That text with the user's corrections. */
   text: string;
   setText: (text: string) => void;
-  isEdited: boolean;
+  /** Asks first if that would lose corrections. */
+  mayDropText: () => Promise<boolean>;
   isBusy: boolean;
   scan: (request: { source: PictureSource; script: Script }) => void;
-}
-
-export function mayDropCorrections(): Promise<boolean> {
-  return askUser({
-    title: i18n.t('common.discardQuestion'),
-    hint: i18n.t('common.discardHint'),
-    action: i18n.t('common.discard'),
-  });
 }
 
 /** A cancelled, denied or failed scan leaves the earlier text as it was. */
 export function useScan(): ScanProgress {
   const [found, setFound] = useState<string | null>(null);
   const [text, setText] = useState('');
-  const isEdited = text !== (found ?? '');
+  const mayDropText = async (): Promise<boolean> =>
+    text === (found ?? '') ||
+    askUser({
+      title: i18n.t('common.discardQuestion'),
+      hint: i18n.t('common.discardHint'),
+      action: i18n.t('common.discard'),
+    });
   const { mutate, isPending } = useMutation({
     mutationFn: async ({ source, script }: Parameters<ScanProgress['scan']>[0]) => {
-      if (isEdited && !(await mayDropCorrections())) return;
+      if (!(await mayDropText())) return;
       const [picture] = await choosePictures(source, 'one');
       if (!picture) return;
       const recognized = await scanPicture(picture, script);
@@ -43,5 +42,5 @@ export function useScan(): ScanProgress {
     },
     onError: showFailure,
   });
-  return { found, text, setText, isEdited, isBusy: isPending, scan: mutate };
+  return { found, text, setText, mayDropText, isBusy: isPending, scan: mutate };
 }

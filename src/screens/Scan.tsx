@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,15 +8,16 @@ import { NoteChooser } from '../components/textTools/NoteChooser';
 import { ScanForm } from '../components/textTools/ScanForm';
 import { WordButton } from '../components/WordButton';
 import { docOf, paragraphsOf } from '../document/nodes';
+import { useGuardedExit } from '../hooks/useCaptureScreens';
 import { usePreferences } from '../hooks/usePreferences';
-import { mayDropCorrections, useScan } from '../hooks/useScan';
+import { useScan } from '../hooks/useScan';
 import type { OuterScreen } from '../navigation/routes';
 import { CAN_SCAN } from '../services/scan';
 import { copyText } from '../store/clipboard';
 import { useNotebook } from '../store/notebook';
 import { showFailure } from '../store/notices';
 
-export default function Scan({ navigation, route: { params } }: OuterScreen<'Scan'>): ReactNode {
+export default function Scan({ route: { params } }: OuterScreen<'Scan'>): ReactNode {
   const { t } = useTranslation();
   const { editor } = useNotebook();
   const { defaultFolderId } = usePreferences();
@@ -26,15 +26,17 @@ export default function Scan({ navigation, route: { params } }: OuterScreen<'Sca
   const [isChoosingNote, setChoosingNote] = useState(false);
   const isDelivered = useRef(false);
 
-  usePreventRemove(progress.isEdited, async ({ data }) => {
-    if (isDelivered.current || (await mayDropCorrections())) navigation.dispatch(data.action);
-  });
+  const goBack = async (): Promise<void> => {
+    if (isChoosingNote) setChoosingNote(false);
+    else if (await progress.mayDropText()) close();
+  };
+  const close = useGuardedExit(goBack);
 
   /** The screen, and its text, stay until a note has taken it. */
   const deliver = (toNote: () => Promise<void>): void => {
     if (isDelivered.current) return;
     isDelivered.current = true;
-    toNote().then(navigation.goBack, (failure: unknown) => {
+    toNote().then(close, (failure: unknown) => {
       isDelivered.current = false;
       showFailure(failure);
     });
@@ -52,16 +54,11 @@ export default function Scan({ navigation, route: { params } }: OuterScreen<'Sca
   };
 
   if (isChoosingNote)
-    return (
-      <NoteChooser
-        onChoose={(id) => deliver(() => openAndInsert(id))}
-        onBack={() => setChoosingNote(false)}
-      />
-    );
+    return <NoteChooser onChoose={(id) => deliver(() => openAndInsert(id))} onBack={goBack} />;
   return (
     <ScreenFrame ground="surface">
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
-        <TitleBar title={t('scan.title')} onBack={navigation.goBack} />
+        <TitleBar title={t('scan.title')} onBack={goBack} />
         {CAN_SCAN ? (
           <ScanForm {...progress} />
         ) : (

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBackButton } from '../../hooks/useBackButton';
 import { useHomeNotes } from '../../hooks/useHomeNotes';
 import { EmptyNotice } from '../EmptyNotice';
 import { NotePreview } from '../notes/NotePreview';
@@ -15,7 +14,6 @@ interface NoteChooserProps {
 /** Fills the screen with the notes, in Home's order, to pick one. */
 export function NoteChooser({ onChoose, onBack }: NoteChooserProps): ReactNode {
   const { t } = useTranslation();
-  useBackButton(onBack);
   return (
     <ScreenFrame>
       <TitleBar title={t('scan.chooseNote')} onBack={onBack} />
