@@ -130,7 +130,13 @@ describe('a share from another app', () => {
         file('a.jpg', 'image/jpeg', PHOTO),
         file('b.zip', 'application/zip', { format: 'zip' }),
         file('c.WAV', 'application/octet-stream', { format: 'wav', seconds: 3 }),
-        file('d.mov', 'video/quicktime', { format: 'mov', width: 1920, height: 1080, seconds: 9 }),
+        file('d.mov', 'video/quicktime', {
+          format: 'mov',
+          width: 1920,
+          height: 1080,
+          seconds: 9,
+          bytes: 4000,
+        }),
       ];
       const { noteId, leftOut, compressVideos } = await save(db, ...files);
       await compressVideos();

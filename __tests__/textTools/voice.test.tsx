@@ -59,6 +59,7 @@ describe('Read aloud', () => {
       'German (de-DE)',
     ]);
     await tap('German (de-DE)');
+    await screen.findByLabelText('Voice: German (de-DE)');
     await tap('Speed: 1×');
     await tap('0.5×');
     await screen.findByLabelText('Speed: 0.5×');

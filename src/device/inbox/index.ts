@@ -1,9 +1,12 @@
 import { useShareIntent, type ShareIntent } from 'expo-share-intent';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { IncomingShare, UseInbox } from './contract';
 
 /** By default a share is forgotten as soon as the app turns inactive. */
 const OPTIONS = { resetOnBackground: false };
+
+/** iOS repeats a share until it is reset, and a repeat may be on its way even then. */
+const LAST_REPEAT_MS = 1000;
 
 function shareFrom({ meta, text, files }: ShareIntent): IncomingShare {
   return {
@@ -23,22 +26,24 @@ function shareFrom({ meta, text, files }: ShareIntent): IncomingShare {
 export const useInbox: UseInbox = (receive) => {
   const { shareIntent, error, resetShareIntent } = useShareIntent(OPTIONS);
   const latest = useRef({ receive, resetShareIntent });
-  /** Until it is reset, iOS repeats a share each time the app turns active. */
-  const underway = useRef(new Set<string>());
+  const [recent] = useState(() => new Set<string>());
   useEffect(() => {
     latest.current = { receive, resetShareIntent };
   });
 
   useEffect(() => {
-    if (shareIntent.type === null && !error) return;
-    const share = shareIntent.type === null ? null : shareFrom(shareIntent);
+    if (shareIntent.type === null) return;
+    const share = shareFrom(shareIntent);
     const key = JSON.stringify(share);
-    const keys = underway.current;
-    if (keys.has(key)) return;
-    keys.add(key);
+    if (recent.has(key)) return;
+    recent.add(key);
     void latest.current.receive(share).finally(() => {
-      keys.delete(key);
-      if (keys.size === 0) latest.current.resetShareIntent();
+      latest.current.resetShareIntent();
+      setTimeout(() => recent.delete(key), LAST_REPEAT_MS);
     });
-  }, [shareIntent, error]);
+  }, [shareIntent, recent]);
+
+  useEffect(() => {
+    if (error) void latest.current.receive(null).finally(() => latest.current.resetShareIntent());
+  }, [error]);
 };
