@@ -67,7 +67,8 @@ export function selectMatches(
 export function holdsPhrase(column: string, phrase: Phrase, ending: Ending = 'prefix'): Fragment {
   const words = phrase.join(' ');
   const needle = `${startsUnspaced(words) ? '' : ' '}${words}${ending === 'whole' ? ' ' : ''}`;
-  return new Fragment(`(instr(${column}, ?) > 0)`, [needle]);
+  // GLOB is quicker than `instr`, and no word has one of its wildcards.
+  return new Fragment(`(${column} GLOB ?)`, [`*${needle}*`]);
 }
 
 /** Whether a column of spaced words holds the term in any spelling, as 1 or 0. */

@@ -25,7 +25,7 @@ export function forMatching(scans: Scan[]): string {
   return [scans.map(({ words }) => inPairs(words)).join(' '), ...compounds].join(` ${GAP} `);
 }
 
-/** What `instr` looks through. Two spaces keep a compound from being read as part of a phrase. */
+/** What `holdsPhrase` looks through. Two spaces keep a compound from being read as part of a phrase. */
 export const forLookUp = ({ words, compounds }: Scan): string => ` ${[words, ...compounds].join('  ')} `;
 
 function fromLookUp(stored: string): Scan {
