@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { speechEngine } from 'expo-speech';
 import { phoneRecognizer } from 'expo-speech-recognition';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { readSettings, writeSettings } from '../../src/db/settingsTable';
 import { launchApp, onPhoneNotebook, tap } from '../support/app';
 import { chooseFromMore, openLabNote, storedLabNote } from '../support/openNote';
@@ -58,10 +58,11 @@ describe('Read aloud', () => {
       'British (en-GB)',
       'German (de-DE)',
     ]);
-    await tap('German (de-DE)');
+    await act(async () => fireEvent.press(screen.getByLabelText('German (de-DE)')));
     await screen.findByLabelText('Voice: German (de-DE)');
     await tap('Speed: 1×');
-    await tap('0.5×');
+    const slowest = await screen.findByLabelText('0.5×');
+    await act(async () => fireEvent.press(slowest));
     await screen.findByLabelText('Speed: 0.5×');
     expect(await onPhoneNotebook(readSettings)).toMatchObject({
       ttsVoice: 'de-de-x-nfh-local',
@@ -108,6 +109,15 @@ describe('Dictate', () => {
     await tap('Back');
     await waitFor(() => expect(phoneRecognizer.listening).toBeUndefined());
     expect((await storedLabNote()).plainText).toBe('Buy milk and eggs');
+  });
+
+  it('ends when the app goes to the background', async () => {
+    await openLabNote('Buy');
+    await chooseFromMore('Dictate');
+    await screen.findByText('Listening…');
+    const [, onAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+    await act(async () => onAppState('background'));
+    await waitFor(() => expect(phoneRecognizer.listening).toBeUndefined());
   });
 
   it('asks before any audio leaves the phone', async () => {

@@ -1,16 +1,15 @@
+import type { ComponentType } from 'react';
 import { create } from 'zustand';
 import { takeSoundTurn } from '../device/audio/turn';
 
-type VoiceTool = 'readAloud' | 'dictate';
+/** Read aloud or Dictate, as a component that works for as long as it is mounted. Starting one ends the other. */
+export const useVoiceTool = create<{ Tool: ComponentType | null }>(() => ({ Tool: null }));
 
-/** Which of the two is at work on the open note. They share the audio session, so starting one ends the other. */
-export const useVoiceTool = create<{ tool: VoiceTool | null }>(() => ({ tool: null }));
-
-export function startVoiceTool(tool: VoiceTool): void {
+export function startVoiceTool(Tool: ComponentType): void {
   takeSoundTurn(stopVoiceTool);
-  useVoiceTool.setState({ tool });
+  useVoiceTool.setState({ Tool });
 }
 
 export function stopVoiceTool(): void {
-  useVoiceTool.setState({ tool: null });
+  useVoiceTool.setState({ Tool: null });
 }

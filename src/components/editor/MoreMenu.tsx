@@ -1,4 +1,4 @@
-import { lazy, Suspense, useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFiling, useMoving } from '../../hooks/useFiling';
 import { Refusal } from '../../model/refusal';
@@ -11,17 +11,10 @@ import { FolderChoice } from '../filing/FolderChoice';
 import { MenuSheet, type MenuEntry } from '../MenuSheet';
 import type { SourceSheetProps } from '../textTools/ServiceSheet';
 
-const TranslateSheet = lazy(() => import('../textTools/TranslateSheet'));
-const SummarizeSheet = lazy(() => import('../textTools/SummarizeSheet'));
-const ReminderSheet = lazy(() => import('../reminders/ReminderSheet'));
-const ShareChoice = lazy(() => import('../textTools/ShareChoice'));
+/** Awaited rather than given to `lazy`, since React holds back what has suspended for 300 ms. */
+type Loading<Props = object> = Promise<{ default: ComponentType<Props> }>;
 
-interface NoteSheetProps {
-  noteId: string;
-  onClose: () => void;
-}
-
-function NoteFolder({ noteId, onClose }: NoteSheetProps): ReactNode {
+function NoteFolder({ noteId, onClose }: { noteId: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const moving = useMoving();
   return (
@@ -33,10 +26,6 @@ function NoteFolder({ noteId, onClose }: NoteSheetProps): ReactNode {
       onClose={onClose}
     />
   );
-}
-
-function NoteReminder({ noteId, onClose }: NoteSheetProps): ReactNode {
-  return <ReminderSheet owner={{ kind: 'note', id: noteId }} onClose={onClose} />;
 }
 
 /** Undefined for the moment that it takes to find out. */
@@ -68,20 +57,27 @@ function Entries({ draft, showSheet, onClose }: EntriesProps): ReactNode {
   if (canDictate === undefined) return null;
 
   const closeSheet = (): void => showSheet(null);
-  const onSource = async (Sheet: ComponentType<SourceSheetProps>): Promise<void> => {
-    const source = await editor.page.call('readSource');
+  const start = async (tool: Loading): Promise<void> => startVoiceTool((await tool).default);
+  const onSource = async (sheet: Loading<SourceSheetProps>): Promise<void> => {
+    const [source, { default: Sheet }] = await Promise.all([editor.page.call('readSource'), sheet]);
     if (!source) throw new Refusal('noText');
     showSheet(<Sheet source={source} onClose={closeSheet} />);
   };
-  const onStoredNote = async (Sheet: ComponentType<NoteSheetProps>): Promise<void> => {
+  const onStoredNote = async (sheet: ReactNode): Promise<void> => {
     await draft.ensureStored();
-    showSheet(<Sheet noteId={draft.id} onClose={closeSheet} />);
+    showSheet(sheet);
+  };
+  const remind = async (): Promise<void> => {
+    const { default: ReminderSheet } = await import('../reminders/ReminderSheet');
+    await onStoredNote(<ReminderSheet owner={{ kind: 'note', id: draft.id }} onClose={closeSheet} />);
   };
   const exportPdf = async (): Promise<void> => (await import('../../store/sending')).exportPdf(notebook);
   const share = async (): Promise<void> => {
     const { shareOpenNote } = await import('../../store/sending');
+    const { default: ShareChoice } = await import('../textTools/ShareChoice');
     await shareOpenNote(notebook, (note) => showSheet(<ShareChoice note={note} onClose={closeSheet} />));
   };
+  const filing = { noteId: draft.id, onClose: closeSheet };
   const entry = (icon: MenuEntry['icon'], label: string, act: () => Promise<void> | void): MenuEntry => ({
     icon,
     label,
@@ -89,13 +85,15 @@ function Entries({ draft, showSheet, onClose }: EntriesProps): ReactNode {
   });
 
   const entries: MenuEntry[] = [
-    entry('volume-high', t('readAloud.title'), () => startVoiceTool('readAloud')),
-    ...(canDictate ? [entry('microphone-outline', t('dictate.title'), () => startVoiceTool('dictate'))] : []),
-    entry('translate', t('translate.title'), () => onSource(TranslateSheet)),
-    entry('text-short', t('summarize.title'), () => onSource(SummarizeSheet)),
-    entry('bell-outline', t('reminder.title'), () => onStoredNote(NoteReminder)),
-    entry('folder-outline', t('folders.folder'), () => onStoredNote(NoteFolder)),
-    entry('tag-outline', t('categories.title'), () => onStoredNote(CategoryTags)),
+    entry('volume-high', t('readAloud.title'), () => start(import('../textTools/Reading'))),
+    ...(canDictate
+      ? [entry('microphone-outline', t('dictate.title'), () => start(import('../textTools/Dictation')))]
+      : []),
+    entry('translate', t('translate.title'), () => onSource(import('../textTools/TranslateSheet'))),
+    entry('text-short', t('summarize.title'), () => onSource(import('../textTools/SummarizeSheet'))),
+    entry('bell-outline', t('reminder.title'), remind),
+    entry('folder-outline', t('folders.folder'), () => onStoredNote(<NoteFolder {...filing} />)),
+    entry('tag-outline', t('categories.title'), () => onStoredNote(<CategoryTags {...filing} />)),
     entry('file-pdf-box', t('pdf.title'), exportPdf),
     entry('share-variant-outline', t('share.title'), share),
     { ...entry('trash-can-outline', t('common.delete'), () => editor.trash()), isDestructive: true },
@@ -109,7 +107,7 @@ export function MoreMenu({ isOpen, ...menu }: EditorMenuProps): ReactNode {
   return (
     <>
       {isOpen && <Entries {...menu} showSheet={setSheet} />}
-      <Suspense>{sheet}</Suspense>
+      {sheet}
     </>
   );
 }

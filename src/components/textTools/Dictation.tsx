@@ -1,11 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import { useVoiceWork } from '../../hooks/useVoiceWork';
 import { Refusal } from '../../model/refusal';
 import { dictate, type DictationPrompts } from '../../services/dictate';
 import { useNotebook } from '../../store/notebook';
 import { showSystemSettings } from '../../store/permissions';
 import { askUser } from '../../store/questions';
+import { stopVoiceTool } from '../../store/voiceTool';
 import { StopStrip } from './StopStrip';
 
 /** Takes dictation for as long as it is mounted. */
@@ -25,5 +27,15 @@ export default function Dictation(): ReactNode {
     if (await ask('denied')) showSystemSettings();
   };
   useVoiceWork((stopper) => dictate(editor, prompts, stopper).catch(explainDenial));
+  useEffect(() => {
+    // Android's permission dialog also counts as the background.
+    if (!isListening) return;
+    // The app may use the microphone in the background for voice memos. Dictation must not go on unseen.
+    const watching = AppState.addEventListener(
+      'change',
+      (state) => state === 'background' && stopVoiceTool(),
+    );
+    return () => watching.remove();
+  }, [isListening]);
   return isListening && <StopStrip icon="microphone" label={t('dictate.listening')} />;
 }
