@@ -5,6 +5,7 @@ import { i18n } from '.';
 /** How SQLite, the phones and the browser word the failures that a user can act on. */
 const KNOWN_CAUSES: [RegExp, ParseKeys][] = [
   [/disk is full|no space left|enough space|ENOSPC|quota/i, 'refusals.storageFull'],
+  [/disk I\/O error/i, 'refusals.storageFailed'],
   [/malformed|not a database/i, 'refusals.databaseDamaged'],
 ];
 
