@@ -28,12 +28,16 @@ test('a drawing is saved as a PNG, and reopens with its strokes after a relaunch
   await media.shownPicture('Drawing');
   await media.leave();
 
+  let engineLoads = 0;
+  page.on('request', (request) => request.url().endsWith('canvaskit.wasm') && engineLoads++);
   await home.launch();
   await home.row('Drawing').click();
   await media.shownPicture('Drawing');
   const before = await media.body.getByRole('img').getAttribute('src');
+  expect(engineLoads).toBe(0);
   await media.control('Edit drawing').click();
   await media.stroke([0.1, 0.4], [0.9, 0.4]);
+  expect(engineLoads).toBe(1);
   await media.press('Back');
   await media.answer('Discard');
   await media.control('Edit drawing').click();

@@ -1,4 +1,5 @@
-import { use, useEffect, useState, type ReactNode } from 'react';
+import { useAudioRecorder } from 'expo-audio';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -6,6 +7,7 @@ import { useStore } from 'zustand';
 import { LevelMeter } from '../components/media/LevelMeter';
 import { RecorderButton, RecorderButtons, UnkeptRecording } from '../components/media/RecorderParts';
 import { ScreenFrame, TitleBar } from '../components/ScreenFrame';
+import { MEMO_OPTIONS, MemoRecording } from '../device/audio';
 import { useTake } from '../hooks/useTake';
 import { clockOf } from '../model/media';
 import type { OuterScreen } from '../navigation/routes';
@@ -13,11 +15,8 @@ import { showNotice } from '../store/notices';
 import { usePalette } from '../theme/themes';
 import { INTER } from '../theme/typography';
 
-const audio = import('../device/audio');
-
 /** Starts recording as it opens. */
 export default function AudioRecorder({ route }: OuterScreen<'AudioRecorder'>): ReactNode {
-  const { MEMO_OPTIONS, MemoRecording, useAudioRecorder } = use(audio);
   const { t } = useTranslation();
   const palette = usePalette();
   const recorder = useAudioRecorder(MEMO_OPTIONS);

@@ -1,5 +1,4 @@
-// Reach this file only by `import()`. Metro loads a module at the app's start once two lazy chunks share it.
-export { useAudioRecorder } from 'expo-audio';
+// This loads expo-audio, so code that runs at the app's start reaches it by `import()`.
 export { setAudioMode } from './mode';
 export { audioLengthMs, closePlayer, openPlayer } from './player';
 export { mayUseMicrophone, MEMO_OPTIONS, MemoRecording } from './recording';

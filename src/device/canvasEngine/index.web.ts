@@ -1,6 +1,6 @@
 import type { LoadCanvasEngine } from './contract';
 
 export const loadCanvasEngine: LoadCanvasEngine = async () => {
-  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
   await LoadSkiaWeb({ locateFile: (file: string) => `/skia/${file}` });
 };
