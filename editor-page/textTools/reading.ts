@@ -43,7 +43,8 @@ export function readingCalls(editor: Editor): ReadingCalls {
       const [from, to] = [edits.map(span[0]), edits.map(span[1], -1)];
       if (from >= to) return draw([]);
       draw([Decoration.inline(from, to, { nodeName: 'mark', class: 'spoken' })]);
-      const isInView = view.coordsAtPos(from).top >= 0 && view.coordsAtPos(to).bottom <= scroller.clientHeight;
+      const isInView =
+        view.coordsAtPos(from).top >= 0 && view.coordsAtPos(to).bottom <= scroller.clientHeight;
       if (!isInView && !view.hasFocus()) reveal(view, from);
     },
   };

@@ -1,5 +1,18 @@
 /** The languages that Translate offers, as BCP 47 codes. */
-export const TARGET_LANGUAGES = ['ar', 'zh', 'en', 'fr', 'de', 'hi', 'it', 'ja', 'ko', 'pt', 'ru', 'es'] as const;
+export const TARGET_LANGUAGES = [
+  'ar',
+  'zh',
+  'en',
+  'fr',
+  'de',
+  'hi',
+  'it',
+  'ja',
+  'ko',
+  'pt',
+  'ru',
+  'es',
+] as const;
 export type TargetLanguage = (typeof TARGET_LANGUAGES)[number];
 
 export const SUMMARY_LENGTHS = [3, 5, 8] as const;
