@@ -1,7 +1,7 @@
 import type { Sql, SqlValue } from '../driver/contract';
 import { eachBatch, sizeOf, type TableSize } from './scratch';
 
-export type SnapshotRow = Record<string, SqlValue>;
+type SnapshotRow = Record<string, SqlValue>;
 
 /** No row takes less than this in `data.json`, besides its long texts. */
 const ROW_BYTES = 50;
