@@ -1,5 +1,6 @@
 import type { ChainedCommands, Editor } from '@tiptap/core';
 import { redoDepth, undoDepth } from '@tiptap/pm/history';
+import { debounce } from 'es-toolkit/function';
 import { FORMATS, type Format, type ToolbarState, type WritingCalls } from '../src/document/bridge/writing';
 import { tellHost } from './host';
 
@@ -20,8 +21,7 @@ const TOGGLES: Record<Format, Step> = {
 
 let lastReport = '';
 
-/** Tells the app what its toolbar should show, if that has changed. */
-export function reportToolbar(editor: Editor): void {
+function sendToolbarIfChanged(editor: Editor): void {
   const isActive = (format: Format): boolean =>
     format.startsWith('heading')
       ? editor.isActive('heading', { level: Number(format.slice(-1)) })
@@ -35,6 +35,9 @@ export function reportToolbar(editor: Editor): void {
   if (report !== lastReport) tellHost('toolbar', toolbar);
   lastReport = report;
 }
+
+/** Tells the app what its toolbar should show, once the key or tap that changed it has been handled. */
+export const reportToolbar = debounce(sendToolbarIfChanged, 0);
 
 export function formatCalls(editor: Editor): Pick<WritingCalls, 'toggle' | 'undo' | 'redo'> {
   const run = (step: Step): void => {

@@ -19,7 +19,7 @@ const editor = new Editor({
   element: scroller,
   editable: false,
   extensions: [...NOTE_SCHEMA, BodyLook, FaithfulPaste, LengthLimit, FindMarks],
-  enableCoreExtensions: { delete: false },
+  enableCoreExtensions: { delete: false, focusEvents: false },
   // The other paste rules would eat the underscores of `__init__` as formatting.
   enablePasteRules: ['link'],
   coreExtensionOptions: { clipboardTextSerializer: { blockSeparator: '\n' } },

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, Text } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -31,8 +31,8 @@ export function AddMenu({ entries, barHeight }: AddMenuProps): ReactNode {
     const [backgroundColor, color] =
       index === 0 ? [palette.primary, palette.onPrimary] : [palette.surface, palette.onSurface];
     const choose = (): void => {
-      setOpen(false);
       onPress();
+      startTransition(() => setOpen(false));
     };
     return (
       <Pressable

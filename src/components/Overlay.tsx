@@ -52,9 +52,13 @@ export function Overlay({ onClose, style, children }: OverlayProps): ReactNode {
   );
 }
 
-/** The app under any overlays, which screen readers cannot reach while one is up. */
+export function useIsCovered(): boolean {
+  return useOverlayCount((count) => count > 0);
+}
+
+/** A screen that keyboards and screen readers cannot reach while an overlay is up. */
 export function Underlay({ children }: { children: ReactNode }): ReactNode {
-  const isCovered = useOverlayCount((count) => count > 0);
+  const isCovered = useIsCovered();
   return (
     <View style={styles.fill} collapsable={false} {...outOfReach(isCovered)}>
       {children}

@@ -22,7 +22,7 @@ function Stage({ theme, children }: { theme: Settings['theme']; children: ReactN
   useEffect(() => hideSplash(), []);
   return (
     <ThemeRoot choice={theme}>
-      <Underlay>{children}</Underlay>
+      {children}
       <QuestionDialog />
       <NoticeBar />
     </ThemeRoot>
@@ -56,7 +56,9 @@ export function Launch(): ReactNode {
   if (error) {
     return (
       <Stage theme="system">
-        <LaunchFailure failure={error} onRetry={retry} />
+        <Underlay>
+          <LaunchFailure failure={error} onRetry={retry} />
+        </Underlay>
       </Stage>
     );
   }

@@ -4,6 +4,7 @@ import { lazy, Suspense, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { Underlay } from '../components/Overlay';
 import { loadCanvasEngine } from '../device/canvasEngine';
 import { useMotionMs } from '../theme/motion';
 import type { OuterRoutes } from './routes';
@@ -14,7 +15,7 @@ const VideoRecorder = lazy(() => import('../screens/VideoRecorder'));
 const Scan = lazy(() => import('../screens/Scan'));
 const Sketching = lazy(() => loadCanvasEngine().then(() => import('../screens/Sketching')));
 
-const { Navigator, Screen } = createNativeStackNavigator<OuterRoutes>();
+const { Group, Navigator, Screen } = createNativeStackNavigator<OuterRoutes>();
 
 export function OuterStack(): ReactNode {
   const { t } = useTranslation();
@@ -34,16 +35,21 @@ export function OuterStack(): ReactNode {
   // These are cards, since a native modal would cover the app's dialogs and toasts.
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Navigator
-        screenOptions={{ headerShown: false, animation, gestureEnabled: false }}
-        screenLayout={({ children }) => <Suspense fallback={loading}>{children}</Suspense>}
-      >
+      <Navigator screenOptions={{ headerShown: false, animation, gestureEnabled: false }}>
         <Screen name="Workspace" component={Workspace} />
-        <Screen name="AudioRecorder" component={AudioRecorder} />
-        <Screen name="VideoRecorder" component={VideoRecorder} />
-        <Screen name="DrawingBoard" component={Sketching} />
-        <Screen name="SignaturePad" component={Sketching} />
-        <Screen name="Scan" component={Scan} />
+        <Group
+          screenLayout={({ children }) => (
+            <Underlay>
+              <Suspense fallback={loading}>{children}</Suspense>
+            </Underlay>
+          )}
+        >
+          <Screen name="AudioRecorder" component={AudioRecorder} />
+          <Screen name="VideoRecorder" component={VideoRecorder} />
+          <Screen name="DrawingBoard" component={Sketching} />
+          <Screen name="SignaturePad" component={Sketching} />
+          <Screen name="Scan" component={Scan} />
+        </Group>
       </Navigator>
     </NavigationContainer>
   );

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { outOfReach } from '../components/access';
+import { useIsCovered } from '../components/Overlay';
 import { useIncomingShares } from '../hooks/useIncomingShares';
 import { useLagging } from '../hooks/useLagging';
 import { useUpkeep } from '../hooks/useUpkeep';
 import { Editor } from '../screens/Editor';
-import { useEditorState } from '../store/notebook';
+import { useIsEditorShown } from '../store/notebook';
 import { useMotionMs } from '../theme/motion';
 import { InnerStack } from './InnerStack';
 
@@ -19,7 +20,8 @@ const HOME_FIRST_MS = 50;
  * iOS creates no WebView for a route that is only preloaded.
  */
 export function Workspace(): ReactNode {
-  const isShown = useEditorState((state) => state.isShown);
+  const isShown = useIsEditorShown();
+  const isCovered = useIsCovered();
   const motionMs = useMotionMs();
   const hasSlidIn = useLagging(isShown, motionMs) && isShown;
   const isHomePainted = useLagging(true, HOME_FIRST_MS, false);
@@ -29,12 +31,18 @@ export function Workspace(): ReactNode {
 
   return (
     <View style={styles.workspace}>
-      <View style={styles.workspace} collapsable={false} {...outOfReach(hasSlidIn)} aria-hidden={isShown}>
+      <View
+        style={styles.workspace}
+        collapsable={false}
+        {...outOfReach(hasSlidIn || isCovered)}
+        aria-hidden={isShown || isCovered}
+      >
         <InnerStack />
       </View>
       <Animated.View
         testID="editor-pane"
-        {...outOfReach(!isShown)}
+        {...outOfReach(isShown && isCovered)}
+        aria-hidden={!isShown || isCovered}
         pointerEvents={isShown ? 'auto' : 'none'}
         style={[
           StyleSheet.absoluteFill,

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { outOfReach } from '../components/access';
 import { EdgeSwipe } from '../components/editor/EdgeSwipe';
 import { EditorHeader } from '../components/editor/EditorHeader';
 import { FormatBar } from '../components/editor/FormatBar';
@@ -14,16 +15,21 @@ import { ScreenFrame } from '../components/ScreenFrame';
 import { VoiceToolBar } from '../components/textTools/VoiceToolBar';
 import { useBackButton } from '../hooks/useBackButton';
 import { leaveEditor, useEditorGuards } from '../hooks/useEditing';
-import { useEditorState, useNotebook } from '../store/notebook';
+import { useIsEditorShown, useNotebook } from '../store/notebook';
 
 /** The pane is not a route, so it answers the system's ways of going back itself. */
 function SystemBack(): ReactNode {
   const { editor } = useNotebook();
-  const isShown = useEditorState((state) => state.isShown);
+  const isShown = useIsEditorShown();
   const isOnTop = useIsFocused();
   const leave = (): void => void leaveEditor(editor);
   useBackButton(leave, isShown && isOnTop);
   return Platform.OS === 'ios' && <EdgeSwipe onSwipe={leave} />;
+}
+
+/** Out of reach while the pane is closed. The page is not, so that it can take the cursor before the pane is drawn. */
+function Controls({ children }: { children: ReactNode }): ReactNode {
+  return <View {...outOfReach(!useIsEditorShown())}>{children}</View>;
 }
 
 /** Mounted once and reused for every note. Each part follows only the state that it shows. */
@@ -32,14 +38,18 @@ export const Editor = memo(function Editor(): ReactNode {
   return (
     <ScreenFrame ground="surface">
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
-        <EditorHeader />
-        <SaveStatus />
-        <SilenceBanner isInEditor />
-        <TitleField />
+        <Controls>
+          <EditorHeader />
+          <SaveStatus />
+          <SilenceBanner isInEditor />
+          <TitleField />
+        </Controls>
         <NoteBody />
-        <MatchBar />
-        <VoiceToolBar />
-        <FormatBar />
+        <Controls>
+          <MatchBar />
+          <VoiceToolBar />
+          <FormatBar />
+        </Controls>
       </KeyboardAvoidingView>
       <SystemBack />
     </ScreenFrame>

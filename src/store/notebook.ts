@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, startTransition, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Database } from '../db/driver/contract';
 import type { EditorSession, EditorState } from '../services/editor/session';
@@ -21,4 +21,16 @@ export function useNotebook(): Notebook {
 
 export function useEditorState<Part>(select: (state: EditorState) => Part): Part {
   return useStore(useNotebook().editor.state, select);
+}
+
+/** Whether the editor pane is on screen. Drawing it yields to the page, which takes the cursor and any keys first. */
+export function useIsEditorShown(): boolean {
+  const { state } = useNotebook().editor;
+  const [isShown, setShown] = useState(state.getState().isShown);
+  useEffect(() => {
+    const follow = (): void => startTransition(() => setShown(state.getState().isShown));
+    follow();
+    return state.subscribe(follow);
+  }, [state]);
+  return isShown;
 }

@@ -71,16 +71,15 @@ export class PageMirror {
     this.edits = 0;
     // A page that reloads later may be under a camera or a sheet, where a keyboard is not wanted.
     const isFocused = takesFocus && cursor === undefined;
-    const loading = page.call('load', {
+    const isReadable = await page.call('load', {
       load,
       body: this.draft.content.body,
       isEditable: true,
       takesFocus: isFocused,
       cursor,
     });
-    if (isFocused) page.raiseKeyboard();
-    const isReadable = await loading;
     if (load !== this.load) return;
+    if (isFocused) page.raiseKeyboard();
     if (!isReadable) {
       page.tell('load', {
         load: -1,
