@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { dayStart } from '../model/days';
 import type { Day, Instant } from '../model/entities';
 
@@ -14,6 +14,13 @@ function formatLocal(instant: Instant, options: Intl.DateTimeFormatOptions): str
     new Intl.DateTimeFormat(getLocales()[0].languageTag, { year, ...options, timeZone: 'UTC' });
   formats.set(key, format);
   return format.format(instant - local.getTimezoneOffset() * 60_000);
+}
+
+/** The phone's own switch for 24-hour time overrules the habit of its language. */
+function clockOptions(): Intl.DateTimeFormatOptions {
+  const { uses24hourClock } = getCalendars()[0];
+  const chosen = uses24hourClock ? 'h23' : 'h12';
+  return { hour: 'numeric', minute: '2-digit', ...(uses24hourClock !== null && { hourCycle: chosen }) };
 }
 
 /** "Mar 4", with the year unless it is this one. */
@@ -38,10 +45,10 @@ export function monthLabel(day: Day): string {
 
 /** "Mar 4, 9:30 AM". */
 export function momentLabel(instant: Instant): string {
-  return formatLocal(instant, { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' });
+  return formatLocal(instant, { month: 'short', day: 'numeric', ...clockOptions() });
 }
 
 /** "9:30 AM". */
 export function clockLabel(instant: Instant): string {
-  return formatLocal(instant, { hour: 'numeric', minute: '2-digit' });
+  return formatLocal(instant, clockOptions());
 }

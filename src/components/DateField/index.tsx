@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
@@ -26,33 +26,35 @@ export function DateField({
   const { t } = useTranslation();
   const { dark } = useTheme();
   const [value, setValue] = useState(initialValue);
-  const [isPicking, setPicking] = useState(false);
+  const [showsWheel, setShowsWheel] = useState(false);
   const [now] = useState(() => new Date());
   const moment = value ? parseISO(mode === 'date' ? value : `${PLAIN_DAY}T${value}`) : now;
   const shown = value && (mode === 'date' ? dayLabel(value) : clockLabel(moment.getTime()));
 
   const change = (picked: Date | undefined): void => {
-    // Android's picker is a dialog that closes itself. iOS's is a wheel that stays.
-    setPicking(Platform.OS === 'ios' && picked !== undefined);
+    if (!picked) setShowsWheel(false);
     const pickedValue = picked && lightFormat(picked, PATTERNS[mode]);
     setValue(pickedValue);
     onChange(pickedValue);
   };
-  const togglePicker = (): void => {
+  const picker = { mode, value: moment, onValueChange: (_event: unknown, picked: Date) => change(picked) };
+  const pick = (): void => {
     Keyboard.dismiss();
+    // As a component, Android's dialog would go back to `value` at each render, undoing what was tapped in it.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
     // The wheel reports only a turn, so what it first shows has to count as chosen.
-    if (Platform.OS === 'ios' && !value) change(moment);
-    else setPicking(!isPicking);
+    if (!value) change(moment);
+    setShowsWheel(!showsWheel);
   };
 
   return (
     <>
-      <FieldFrame label={label} error={error} isFocused={isPicking}>
+      <FieldFrame label={label} error={error} isFocused={showsWheel}>
         <Pressable
           role="button"
           aria-label={label}
           aria-valuetext={shown}
-          onPress={togglePicker}
+          onPress={pick}
           style={styles.value}
         >
           <Text variant="bodyLarge">{shown ?? t('common.choose')}</Text>
@@ -66,15 +68,12 @@ export function DateField({
           />
         )}
       </FieldFrame>
-      {isPicking && (
+      {showsWheel && (
         <DateTimePicker
+          {...picker}
           testID="date-picker"
-          mode={mode}
-          value={moment}
-          display={Platform.OS === 'ios' ? 'spinner' : 'default'}
+          display="spinner"
           themeVariant={dark ? 'dark' : 'light'}
-          onValueChange={(_event, picked) => change(picked)}
-          onDismiss={() => setPicking(false)}
         />
       )}
     </>
