@@ -238,8 +238,9 @@ test('an item that is refused or cannot be written keeps its text', async ({ pag
   await planning.press('Back');
   await planning.answer('Cancel');
   await freeSpace();
-  await planning.press('Add item');
+  await planning.button('Add item').dblclick();
   await expect(planning.items).toHaveText(['Milk', 'Flour']);
+  await expect(page.getByRole('alert')).toBeHidden();
 });
 
 test('an item added to a long list comes into view, or is said to be at the end', async ({

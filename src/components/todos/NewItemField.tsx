@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useItemAdding } from '../../hooks/useTodos';
@@ -16,6 +16,7 @@ export function NewItemField({ listId, onAdded }: { listId: string; onAdded: () 
   const palette = usePalette();
   const navigation = useNavigation();
   const adding = useItemAdding(listId);
+  const input = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [failure, setFailure] = useState<string>();
 
@@ -34,6 +35,8 @@ export function NewItemField({ listId, onAdded }: { listId: string; onAdded: () 
   };
   // The field empties at once, so that the next item can be typed. One that is not saved comes back.
   const add = (): void => {
+    input.current?.focus();
+    if (text.trim() === '') return;
     type('');
     adding.mutateAsync(text).then(onAdded, (error: unknown) => {
       setText((typedSince) => `${text} ${typedSince}`.trim());
@@ -46,6 +49,7 @@ export function NewItemField({ listId, onAdded }: { listId: string; onAdded: () 
       {failure !== undefined && <StatusStrip tone="error" title={failure} />}
       <View style={[styles.bar, { borderColor: palette.outlineVariant }]}>
         <TextInput
+          ref={input}
           aria-label={t('todos.newItem')}
           placeholder={t('todos.newItem')}
           placeholderTextColor={palette.onSurfaceVariant}
