@@ -5,6 +5,7 @@ import { removeFolder, writeFolder } from '../src/db/folderTable';
 import { eraseNotes, moveNote, tagNote, trashNote, untrashNote } from '../src/db/noteFiling';
 import { readContent, readFiling, selectSummaries } from '../src/db/noteReads';
 import { countMatches, trashedMatchIds } from '../src/db/search/countMatches';
+import { mendIndex } from '../src/db/search/rebuild';
 import { dayOf, noteDay } from '../src/model/days';
 import { marksIn, occurrencesIn } from '../src/search/highlight';
 import { parseQuery } from '../src/search/query';
@@ -128,6 +129,7 @@ describe('for random notes, edits, queries and filters', () => {
             notes.map((each, n) => ({ ...each, id: `${n}` })),
           );
           for (const each of edits) await EDITS[each.kind](db, each);
+          await mendIndex(db);
 
           const stored = await storedNotes(db);
           for (const asked of requests) {

@@ -54,13 +54,14 @@ describe('the index follows', () => {
     expect(await foundIds(db, { folderId: 'gym' })).toEqual(['locker']);
     expect(await foundIds(db, { folderId: null })).toEqual([]);
     await removeFolder(db, 'gym');
+    await mendIndex(db);
     expect(await foundIds(db, { folderId: 'gym' })).toEqual([]);
     expect(await foundIds(db, { folderId: null })).toEqual(['locker']);
   });
 
   test.each([
     ['its removal', () => tagNote(db, 'locker', 'codes', false)],
-    ['the deleting of the category', () => removeCategory(db, 'codes')],
+    ['the deleting of the category', () => removeCategory(db, 'codes').then(() => mendIndex(db))],
   ])('a tag, and %s', async (_name, untag) => {
     await tagNote(db, 'locker', 'codes', true);
     expect(await foundIds(db, { text: 'row', categoryId: 'codes' })).toEqual(['locker']);

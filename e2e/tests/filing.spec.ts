@@ -1,4 +1,7 @@
+import { filler, importTextNotes } from '../../__tests__/support/searching';
+import { writeFolder } from '../../src/db/folderTable';
 import { expect, test } from '../fixtures';
+import { putNotebook } from '../support/storage';
 
 test('folders are made, renamed, recoloured and deleted, and their notes stay', async ({ page, home }) => {
   await home.launch();
@@ -60,4 +63,26 @@ test('the editor files and tags a note, even before it has text', async ({ page,
   await search.press('Category');
   await search.choose('Spring', 'radio');
   await expect(search.row('Seeds')).toContainText('Garden');
+});
+
+test('search catches up with a large folder that has just been deleted', async ({ page, home, search }) => {
+  await putNotebook(page, async (db) => {
+    await writeFolder(db, { id: 'old', name: 'Old', color: '#3b82f6' }, 1);
+    const filed = { folderId: 'old', plainText: filler(8) };
+    await importTextNotes(
+      db,
+      Array.from({ length: 3000 }, (_, n) => ({ title: `Note ${n}`, ...filed })),
+    );
+  });
+  await home.launch();
+  await home.goTo('Folders');
+  await home.press('Options for Old');
+  await home.choose('Delete');
+  await home.answer('Delete');
+  await expect(home.button('Options for Old')).toBeHidden();
+  await home.press('Back');
+  await search.open();
+  await search.press('Folder');
+  await search.choose('Unfiled', 'radio');
+  await expect(search.count).toHaveText('3,000 results');
 });

@@ -2,7 +2,6 @@ import type { Category, Instant } from '../model/entities';
 import { LIMITS } from '../model/limits';
 import { uniqueName } from '../model/names';
 import type { Database, Sql } from './driver/contract';
-import { mendIndex } from './search/rebuild';
 import { indexLater } from './search/upkeep';
 import { upsertRow } from './upsert';
 
@@ -24,10 +23,10 @@ export function writeCategory(
   });
 }
 
-export async function removeCategory(db: Database, id: string): Promise<void> {
-  await db.transaction(async (tx) => {
+/** Its notes lose the tag, and wait for `mendIndex`. */
+export function removeCategory(db: Database, id: string): Promise<void> {
+  return db.transaction(async (tx) => {
     await indexLater(tx, 'SELECT noteId FROM noteCategories WHERE categoryId = ?', [id]);
     await tx.run('DELETE FROM categories WHERE id = ?', [id]);
   });
-  await mendIndex(db);
 }

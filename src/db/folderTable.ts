@@ -2,7 +2,6 @@ import type { Folder, Instant } from '../model/entities';
 import { LIMITS } from '../model/limits';
 import { uniqueName } from '../model/names';
 import type { Database, Sql } from './driver/contract';
-import { mendIndex } from './search/rebuild';
 import { indexLater } from './search/upkeep';
 
 export function listFolders(sql: Sql): Promise<Folder[]> {
@@ -26,12 +25,11 @@ export function writeFolder(
   });
 }
 
-/** Its notes become Unfiled, and it stops being the default folder. */
-export async function removeFolder(db: Database, id: string): Promise<void> {
-  await db.transaction(async (tx) => {
+/** It stops being the default folder. Its notes become Unfiled, and wait for `mendIndex`. */
+export function removeFolder(db: Database, id: string): Promise<void> {
+  return db.transaction(async (tx) => {
     await indexLater(tx, 'SELECT id FROM notes WHERE folderId = ?', [id]);
     await tx.run('DELETE FROM folders WHERE id = ?', [id]);
     await tx.run("DELETE FROM settings WHERE name = 'defaultFolderId' AND json = ?", [JSON.stringify(id)]);
   });
-  await mendIndex(db);
 }

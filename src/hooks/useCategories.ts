@@ -3,6 +3,7 @@ import { listCategories, removeCategory, writeCategory } from '../db/categoryTab
 import type { Category } from '../model/entities';
 import { useNotebook } from '../store/notebook';
 import { cacheKeys } from './cacheKeys';
+import { useBulkRefiling } from './useBulkRefiling';
 import { useWrite, type Write } from './useWrite';
 
 export function useCategories(): Category[] | undefined {
@@ -15,5 +16,5 @@ export function useCategorySaving(): Write<Pick<Category, 'id' | 'name'>> {
 }
 
 export function useCategoryRemoval(): Write<string> {
-  return useWrite(removeCategory);
+  return useBulkRefiling(removeCategory);
 }

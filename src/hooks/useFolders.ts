@@ -3,6 +3,7 @@ import { listFolders, removeFolder, writeFolder } from '../db/folderTable';
 import type { Folder } from '../model/entities';
 import { useNotebook } from '../store/notebook';
 import { cacheKeys } from './cacheKeys';
+import { useBulkRefiling } from './useBulkRefiling';
 import { useWrite, type Write } from './useWrite';
 
 export function useFolders(): Folder[] | undefined {
@@ -15,5 +16,5 @@ export function useFolderSaving(): Write<Pick<Folder, 'id' | 'name' | 'color'>> 
 }
 
 export function useFolderRemoval(): Write<string> {
-  return useWrite(removeFolder);
+  return useBulkRefiling(removeFolder);
 }

@@ -1,9 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import type { Database, Sql } from '../db/driver/contract';
 import { discardIndex, mendIndex, type IndexProgress } from '../db/search/rebuild';
+import { isIndexDamage } from '../db/search/upkeep';
 import { oneAtATime } from '../model/oneAtATime';
-
-const INDEX_DAMAGE = /malformed|corrupt|no such (table|column)|vtable|fts5/i;
 
 /** Runs searches one at a time, and keeps the index that they read in repair. */
 export class NoteFinder {
@@ -24,7 +23,7 @@ export class NoteFinder {
       try {
         return await search(this.db);
       } catch (error) {
-        if (!INDEX_DAMAGE.test(String(error))) throw error;
+        if (!isIndexDamage(error)) throw error;
         await discardIndex(this.db);
         await this.mend();
         return search(this.db);
