@@ -114,6 +114,10 @@ test.describe('filters', () => {
     await search.press('Folder');
     await search.choose('Work', 'radio');
     await expect(page.getByText('The Folder filter hides 1 match.')).toBeVisible();
+    await search.press('Date range');
+    await search.choose('Last 30 days', 'radio');
+    for (const filter of ['Folder', 'Has media', 'Date range'])
+      await expect(search.button(`Remove filter: ${filter}`)).toBeInViewport({ ratio: 1 });
     await search.press('Clear filters');
     await expect(search.titles).toHaveText(['Plan memo']);
   });
@@ -131,12 +135,14 @@ test('without results it leads to matches in Trash, or says how words match', as
     }
   });
   await home.launch();
-  await search.open('ocker');
+  await search.open('"');
+  await expect(page.getByText('Find any note')).toBeVisible();
+  await search.query.fill('ocker');
   await expect(page.getByText('Search matches the start of words')).toBeVisible();
   await search.query.fill('locker');
   await search.press('1 match in Trash');
   await search.press('Restore');
-  await search.press('Back');
+  await page.keyboard.press('Escape');
   await expect(search.titles).toHaveText(['Locker code']);
 });
 

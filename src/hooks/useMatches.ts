@@ -2,6 +2,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useMemo } from 'react';
 import { countMatches } from '../db/search/countMatches';
 import { findNotes, type SearchCursor } from '../db/search/findNotes';
+import { hasSearchWords } from '../search/query';
 import type { SearchHit, SearchRequest } from '../search/request';
 import { activeFilters, findMissedMatches, type MissedMatches } from '../services/missedMatches';
 import { useNotebook } from '../store/notebook';
@@ -17,7 +18,7 @@ export interface Matches extends Pages<SearchHit> {
 }
 
 export function isSearchable(request: SearchRequest): boolean {
-  return request.text.trim() !== '' || activeFilters(request).length > 0;
+  return hasSearchWords(request.text) || activeFilters(request).length > 0;
 }
 
 export function useMatches(request: SearchRequest): Matches {

@@ -1,6 +1,6 @@
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useCategories } from '../../hooks/useCategories';
 import { useFolders } from '../../hooks/useFolders';
@@ -19,6 +19,8 @@ const CHIPS: [FilterName, IconName][] = [
   ['dates', 'calendar-range'],
 ];
 
+const GUTTER = 16;
+
 interface FilterChipsProps {
   filters: SearchFilters;
   onChange: (filters: SearchFilters) => void;
@@ -29,6 +31,9 @@ export const FilterChips = memo(function FilterChips({ filters, onChange }: Filt
   const folders = useFolders();
   const categories = useCategories() ?? [];
   const [choosing, setChoosing] = useState<FilterName>();
+  const active = activeFilters(filters);
+  // A filter that is on must stay in view, so the chips then wrap instead of scrolling.
+  const inView = { maxWidth: useWindowDimensions().width - 2 * GUTTER, flexWrap: 'wrap' } as const;
   const close = (): void => setChoosing(undefined);
   const add = (filter: SearchFilters): void => onChange({ ...filters, ...filter });
 
@@ -49,24 +54,26 @@ export const FilterChips = memo(function FilterChips({ filters, onChange }: Filt
   return (
     <>
       <ChipStrip>
-        {CHIPS.map(([name, icon]) => {
-          const filter = t(`search.filters.${name}`);
-          const isOn = activeFilters(filters).includes(name);
-          const removal = {
-            label: t('search.removeFilter', { filter }),
-            onPress: () => onChange(withoutFilter(filters, name)),
-          };
-          return (
-            <PillChip
-              key={name}
-              icon={isOn ? icon : undefined}
-              label={values[name] ?? filter}
-              isOn={isOn}
-              onPress={() => press(name)}
-              removal={isOn ? removal : undefined}
-            />
-          );
-        })}
+        <View style={[styles.chips, active.length > 0 && inView]}>
+          {CHIPS.map(([name, icon]) => {
+            const filter = t(`search.filters.${name}`);
+            const isOn = active.includes(name);
+            const removal = {
+              label: t('search.removeFilter', { filter }),
+              onPress: () => onChange(withoutFilter(filters, name)),
+            };
+            return (
+              <PillChip
+                key={name}
+                icon={isOn ? icon : undefined}
+                label={values[name] ?? filter}
+                isOn={isOn}
+                onPress={() => press(name)}
+                removal={isOn ? removal : undefined}
+              />
+            );
+          })}
+        </View>
       </ChipStrip>
       {choosing === 'folder' && (
         <FolderChoice
@@ -91,3 +98,5 @@ export const FilterChips = memo(function FilterChips({ filters, onChange }: Filt
     </>
   );
 });
+
+const styles = StyleSheet.create({ chips: { flexDirection: 'row', columnGap: 8 } });

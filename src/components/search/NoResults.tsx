@@ -15,8 +15,7 @@ function reasonFor(
   if (culprit) return i18n.t('search.hiddenBy', { count, filter: i18n.t(`search.filters.${culprit}`) });
   if (count > 0) return i18n.t('search.hiddenByAll', { count });
   if (inTrash > 0) return undefined;
-  const isFiltersOnly = !hasSearchWords(request.text) && activeFilters(request).length > 0;
-  return i18n.t(isFiltersOnly ? 'search.nonePass' : 'search.noneHint');
+  return i18n.t(hasSearchWords(request.text) ? 'search.noneHint' : 'search.nonePass');
 }
 
 interface NoResultsProps {

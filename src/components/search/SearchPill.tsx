@@ -10,8 +10,9 @@ export function PillBar({ children }: { children: ReactNode }): ReactNode {
 
 export function SearchPill({ children }: { children: ReactNode }): ReactNode {
   const palette = usePalette();
+  // A phone would flatten this view, and draw the pill behind the whole screen.
   return (
-    <View style={styles.target}>
+    <View style={styles.target} collapsable={false}>
       <View
         style={[styles.pill, { backgroundColor: palette.surface, borderColor: palette.outlineVariant }]}
       />
