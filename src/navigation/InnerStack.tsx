@@ -1,12 +1,16 @@
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, memo, Suspense, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { BottomBar, type Section } from '../components/BottomBar';
 import { ScreenFrame } from '../components/ScreenFrame';
+import { useBackButton } from '../hooks/useBackButton';
 import { useLagging } from '../hooks/useLagging';
 import { Folders } from '../screens/Folders';
 import { Home } from '../screens/Home';
 import { Search } from '../screens/Search';
 import { Trash } from '../screens/Trash';
+import { useEditorState } from '../store/notebook';
 import { useMotionMs } from '../theme/motion';
 import type { InnerRoutes, InnerScreen } from './routes';
 
@@ -21,6 +25,16 @@ const HOME_FIRST_MS = 50;
 
 const { Group, Navigator, Screen } = createNativeStackNavigator<InnerRoutes>();
 
+/** A screen that may still be loading. The navigator answers a phone's Back by itself, but not a browser's. */
+function StackedScreen({ children }: { children: ReactNode }): ReactNode {
+  const navigation = useNavigation();
+  const isHome = useRoute().name === 'Home';
+  const isUnderEditor = useEditorState(({ isShown }) => isShown);
+  const isOnTop = useIsFocused() && !isUnderEditor;
+  useBackButton(navigation.goBack, Platform.OS === 'web' && isOnTop && !isHome);
+  return <Suspense>{children}</Suspense>;
+}
+
 /** A screen of the bottom bar. The others lie directly over Home, so Back leads there from any of them. */
 function SectionFrame({
   route,
@@ -34,7 +48,7 @@ function SectionFrame({
   };
   return (
     <ScreenFrame bottomBar={<BottomBar current={route.name} onChoose={goTo} />}>
-      <Suspense>{children}</Suspense>
+      <StackedScreen>{children}</StackedScreen>
     </ScreenFrame>
   );
 }
@@ -50,7 +64,7 @@ export const InnerStack = memo(function InnerStack(): ReactNode {
     <>
       <Navigator
         screenOptions={{ headerShown: false, animation: motionMs ? 'default' : 'none' }}
-        screenLayout={({ children }) => <Suspense>{children}</Suspense>}
+        screenLayout={({ children }) => <StackedScreen>{children}</StackedScreen>}
       >
         <Group
           screenOptions={{ ...inPlace, gestureEnabled: false }}
