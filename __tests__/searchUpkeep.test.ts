@@ -173,6 +173,26 @@ describe('rebuilding', () => {
     expect(await foundIds(db, 'kept')).toHaveLength(NOTES);
   });
 
+  test('the segments that saves leave are merged, while more saves go on', async () => {
+    const segments = async () => (await db.all('SELECT DISTINCT segid FROM searchTexts_idx')).length;
+    const wordsOf = (n: number) =>
+      range(3000)
+        .map((word) => `w${word}n${n}`)
+        .join(' ');
+    for (const n of range(15)) await writeTextNote(db, `Note ${n}`, wordsOf(n));
+    expect(await segments()).toBeGreaterThan(3);
+
+    const mending = mendIndex(db);
+    for (const n of range(20)) await writeTextNote(db, `Note ${n + 10}`, 'changed');
+    await mending;
+    expect(await foundIds(db, 'changed')).toHaveLength(20);
+    expect(await foundIds(db, 'w2999')).toHaveLength(10);
+    expect(await db.all('SELECT segid FROM searchTexts_idx GROUP BY segid HAVING count(*) > 5')).toHaveLength(
+      1,
+    );
+    await expectIndexToAgree(db);
+  });
+
   test('a restore that fails leaves the index as it was', async () => {
     await expect(importTextNotes(db, [{ id: null as never }])).rejects.toBeDefined();
     expect(await foundIds(db, 'kept')).toHaveLength(NOTES);

@@ -1,5 +1,6 @@
 import type { Database, Sql } from '../driver/contract';
 import { writeEntries } from './entries';
+import { mergeSegments, tellFts5 } from './merging';
 import { CREATE_INDEX, INDEX_TABLES, INDEX_VERSION, WORD_TABLES } from './tables';
 import { giveUpIndex, isIndexDamage, isIndexUsable } from './upkeep';
 
@@ -45,18 +46,14 @@ async function indexBatch(tx: Sql, { notes, bytes }: BatchSize, order: 'ASC' | '
 
 /** Indexes every note at once. It is the last step of an import, which runs `withoutIndex`. */
 export async function buildIndex(tx: Sql): Promise<void> {
-  const tellFts5 = (command: string, value: number | null = null): Promise<void> =>
-    tx.exec(
-      WORD_TABLES.map(
-        (table) => `INSERT INTO ${table} (${table}, rank) VALUES ('${command}', ${value})`,
-      ).join(';'),
-    );
   await startAfresh(tx);
   // One merge at the end is quicker than many along the way, and leaves the index in its fastest form.
-  await tellFts5('automerge', 0);
+  for (const table of WORD_TABLES) await tellFts5(tx, table, 'automerge', 0);
   while ((await indexBatch(tx, LARGE_BATCH, 'ASC')) > 0);
-  await tellFts5('optimize');
-  await tellFts5('automerge', USUAL_AUTOMERGE);
+  for (const table of WORD_TABLES) {
+    await tellFts5(tx, table, 'optimize');
+    await tellFts5(tx, table, 'automerge', USUAL_AUTOMERGE);
+  }
 }
 
 /** SQLite cannot drop a table that it cannot read. This takes the index out of the schema without reading it. */
@@ -92,31 +89,29 @@ export function discardIndex(db: Database): Promise<void> {
   return withoutIndex(db, startAfresh);
 }
 
-async function indexWaitingNotes(
-  db: Database,
-  onProgress?: (progress: IndexProgress) => void,
-): Promise<void> {
+async function catchUp(db: Database, onProgress?: (progress: IndexProgress) => void): Promise<void> {
   const [waiting] = await db.all<{ total: number }>(
     'SELECT count(*) AS total FROM searchEntries WHERE size IS NULL',
   );
-  if (!waiting?.total) return;
-  for (let done = 0, indexed = -1; indexed !== 0; done += indexed) {
-    onProgress?.({ done, total: Math.max(done, waiting.total) });
+  const total = waiting?.total ?? 0;
+  for (let done = 0, indexed = total; indexed > 0; done += indexed) {
+    onProgress?.({ done, total: Math.max(done, total) });
     indexed = await db.transaction((tx) => indexBatch(tx, SMALL_BATCH, 'DESC'));
   }
+  await mergeSegments(db);
 }
 
 /**
  * Brings the index up to date, newest notes first, in small transactions between which saves go on.
- * It resumes where an earlier run was stopped, and costs two look-ups when nothing is to do.
+ * It resumes where an earlier run was stopped, and costs a few look-ups when nothing is to do.
  */
 export async function mendIndex(db: Database, onProgress?: (progress: IndexProgress) => void): Promise<void> {
   try {
-    if (await isIndexUsable(db)) return await indexWaitingNotes(db, onProgress);
+    if (await isIndexUsable(db)) return await catchUp(db, onProgress);
   } catch (error) {
     // A full disk is no reason to throw away what has been indexed.
     if (!isIndexDamage(error)) throw error;
   }
   await discardIndex(db);
-  await indexWaitingNotes(db, onProgress);
+  await catchUp(db, onProgress);
 }

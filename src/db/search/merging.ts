@@ -1,0 +1,58 @@
+import type { Database, Sql } from '../driver/contract';
+import { WORD_TABLES, type WordTable } from './tables';
+import { isIndexDamage } from './upkeep';
+
+// Each save adds a small segment to FTS5, and a search has to look through every segment.
+
+/** Merging rewrites a whole table, so it waits until this much of it lies outside the largest segment. */
+const MOST_SCATTERED = 0.1;
+
+/** Few enough that a save never waits long behind one step. */
+const PAGES_PER_STEP = 100;
+
+export function tellFts5(
+  sql: Sql,
+  table: WordTable,
+  command: string,
+  value: number | null = null,
+): Promise<void> {
+  return sql.exec(`INSERT INTO ${table} (${table}, rank) VALUES ('${command}', ${value})`);
+}
+
+/** The share of a table's pages that lie outside its largest segment. */
+async function scatter(sql: Sql, table: WordTable): Promise<number> {
+  const [row] = await sql.all<{ share: number | null }>(
+    `SELECT 1 - max(pages) / total(pages) AS share FROM (SELECT count(*) AS pages FROM ${table}_idx GROUP BY segid)`,
+  );
+  return row?.share ?? 0;
+}
+
+async function rowsWritten(tx: Sql): Promise<number> {
+  const [row] = await tx.all<{ total: number }>('SELECT total_changes() AS total');
+  return row?.total ?? 0;
+}
+
+/** Resolves to whether there was anything to merge, which FTS5 shows only by writing two rows or more. */
+function mergeStep(db: Database, table: WordTable, pages: number): Promise<boolean> {
+  return db.transaction(async (tx) => {
+    const before = await rowsWritten(tx);
+    await tellFts5(tx, table, 'merge', pages);
+    return (await rowsWritten(tx)) - before >= 2;
+  });
+}
+
+/** Searches are right without a merge, so one that a full disk refuses just waits for the next start. */
+function stopUnlessDamaged(error: unknown): false {
+  if (isIndexDamage(error)) throw error;
+  return false;
+}
+
+/** Makes one segment of each table that has become scattered, in small steps between which saves go on. */
+export async function mergeSegments(db: Database): Promise<void> {
+  for (const table of WORD_TABLES) {
+    if ((await scatter(db, table)) <= MOST_SCATTERED) continue;
+    // A negative number starts a merge of all segments, and a positive one carries it on.
+    let pages = -PAGES_PER_STEP;
+    while (await mergeStep(db, table, pages).catch(stopUnlessDamaged)) pages = PAGES_PER_STEP;
+  }
+}
