@@ -134,6 +134,11 @@ const KINDS: Record<string, Case[]> = {
     ['Paint the red door', 'paint “red do', 'Paint', 'red do'],
     ['The door is red', '"red door"'],
     ['A reddish door', '„red door“'],
+    ['The Wi-Fi code', '"wifi code"', 'Wi-Fi code'],
+    ['The Wi-Fi code', '"the wifi"', 'The Wi-Fi'],
+    ['The wifi code', '"wi-fi co', 'wifi co'],
+    ['Don’t forget the check-in', '"dont forget the check-in"', 'Don’t forget the check-in'],
+    ['A part from the shop, set apart', '"apart from"'],
   ],
   'what FTS5 would take for syntax': [
     ['Tea or coffee', 'tea OR', 'Tea', 'or'],

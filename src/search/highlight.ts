@@ -1,8 +1,9 @@
+import { once } from 'es-toolkit/function';
 import { foldTraceably } from './fold';
 import { graphemeEnd, graphemeStart } from './graphemes';
 import { parseQuery, type Term } from './query';
 import type { Span } from './request';
-import { compoundsOf, phraseAt, type Compound } from './words';
+import { compoundsOf, phraseAt, type Compound, type Phrase } from './words';
 
 /** One place where a text has one of a query's terms. */
 export interface Occurrence {
@@ -19,12 +20,17 @@ function endInCompound(folded: string, start: number, prefix: string): number {
   return end;
 }
 
+function spellingsWith(compounds: Compound[], { spellings, byCompound }: Term): Phrase[] {
+  const words = new Set(compounds.map(({ joined }) => joined));
+  return [...spellings, ...[...words].flatMap((word) => byCompound?.get(word) ?? [])];
+}
+
 /** Every occurrence of each term, in whole graphemes of `text` and in its order. They may overlap. */
 export function occurrencesIn(text: string, terms: Term[]): Occurrence[] {
   if (terms.length === 0) return [];
   const { folded, unfold } = foldTraceably(text);
   const occurrences: Occurrence[] = [];
-  let compounds: Compound[] | undefined;
+  const compounds = once(() => compoundsOf(folded));
 
   const add = (term: Term, start: number, end: number, isWhole: boolean): void => {
     const span = unfold(start, end);
@@ -32,14 +38,14 @@ export function occurrencesIn(text: string, terms: Term[]): Occurrence[] {
   };
 
   for (const term of terms) {
-    for (const phrase of term) {
+    for (const phrase of term.byCompound ? spellingsWith(compounds(), term) : term.spellings) {
       const first = phrase[0] ?? '';
       for (let start = folded.indexOf(first); start >= 0; start = folded.indexOf(first, start + 1)) {
         const found = phraseAt(folded, start, phrase);
         if (found) add(term, start, found.end, found.isWhole);
       }
       if (phrase.length > 1 || first.length === 1) continue;
-      for (const { start, joined } of (compounds ??= compoundsOf(folded))) {
+      for (const { start, joined } of compounds()) {
         if (joined.startsWith(first)) add(term, start, endInCompound(folded, start, first), joined === first);
       }
     }

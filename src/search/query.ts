@@ -1,6 +1,6 @@
 import { clipped } from '../model/text';
 import { fold } from './fold';
-import { withCompoundsJoined, wordsOf, type Phrase } from './words';
+import { halvesOf, withCompoundsJoined, wordsOf, type Phrase } from './words';
 
 /** The rest of a longer query is not read, which can only widen its results. */
 const LONGEST_QUERY = 1000;
@@ -11,8 +11,16 @@ const TERM_BREAK = /[\s;!?*^|()[\]{}<>—、。]|,(?!\d)|\.{2,}/;
 /** An emoji is a term of its own even when no space was typed beside it. */
 const EMOJI_WORD = /^\p{S}|^\p{Extended_Pictographic}/u;
 
-/** One thing that a note must contain, in any of its spellings: "e-mail" is `e mail` or `email`. */
-export type Term = Phrase[];
+/** Each letter adds a phrase to look up, so the words of a longer quotation are not tried as compounds. */
+const LONGEST_SPLIT_PHRASE = 60;
+
+/** One thing that a note must contain. */
+export interface Term {
+  /** Any will do: "e-mail" is `e mail` or `email`. */
+  spellings: Phrase[];
+  /** More spellings, for a note that has a word as a compound: with "Wi-Fi", `wifi code` is also `wi fi code`. */
+  byCompound?: Map<string, Phrase[]>;
+}
 
 export interface Query {
   terms: Term[];
@@ -22,7 +30,19 @@ export interface Query {
 
 function termOf(folded: string): Term {
   const joined = withCompoundsJoined(folded);
-  return joined === folded ? [wordsOf(folded)] : [wordsOf(folded), wordsOf(joined)];
+  return { spellings: joined === folded ? [wordsOf(folded)] : [wordsOf(folded), wordsOf(joined)] };
+}
+
+/** The phrase with `word` cut in two, at each place where it might have a hyphen or an apostrophe. */
+function splitsOf(phrase: Phrase, word: string): Phrase[] {
+  return halvesOf(word).map((halves) => phrase.flatMap((each) => (each === word ? halves : each)));
+}
+
+function quotedTerm(folded: string): Term {
+  const phrase = wordsOf(folded);
+  const tried = phrase.length > 1 && folded.length <= LONGEST_SPLIT_PHRASE ? phrase : [];
+  const splits = tried.map((word) => [word, splitsOf(phrase, word)] as const);
+  return { ...termOf(folded), byCompound: new Map(splits.filter(([, phrases]) => phrases.length > 0)) };
 }
 
 function unquotedTerms(folded: string): Term[] {
@@ -37,10 +57,10 @@ export function parseQuery(text: string): Query {
   const folded = fold(clipped(text.trim(), LONGEST_QUERY));
   const terms = folded
     .split(QUOTE)
-    .flatMap((part, index) => (index % 2 === 1 ? [termOf(part)] : unquotedTerms(part)))
-    .filter(([phrase]) => phrase?.length);
+    .flatMap((part, index) => (index % 2 === 1 ? [quotedTerm(part)] : unquotedTerms(part)))
+    .filter(({ spellings: [phrase] }) => phrase?.length);
   return {
-    terms: [...new Map(terms.map((term) => [term.join(' '), term])).values()],
+    terms: [...new Map(terms.map((term) => [term.spellings.join(' '), term])).values()],
     words: wordsOf(folded),
   };
 }

@@ -24,6 +24,7 @@ const WORD_START = new RegExp(
 );
 /** Starts from the joiner, which is rare, and looks back from there. */
 const COMPOUND = new RegExp(`${JOINER}(?<=(${LETTER}+).)${LETTER}+(?:${JOINER}${LETTER}+)*`, 'gu');
+const ONLY_LETTERS = new RegExp(`^${LETTER}+$`, 'u');
 const JOINERS = new RegExp(JOINER, 'g');
 const UNSPACED_RUN = new RegExp(`${UNSPACED}+`, 'gu');
 /** A far quicker test than the exact one. No unspaced script comes before Thai in Unicode. */
@@ -68,6 +69,14 @@ export function compoundsOf(folded: string): Compound[] {
 /** The text with each compound written as one word. */
 export function withCompoundsJoined(folded: string): string {
   return folded.replace(COMPOUND, (tail) => tail.replace(JOINERS, ''));
+}
+
+/** Each pair of words that, as a compound, would be joined into `word`. */
+export function halvesOf(word: string): Phrase[] {
+  const letters = ONLY_LETTERS.test(word) ? [...word] : [];
+  return letters
+    .slice(1)
+    .map((_, index) => [letters.slice(0, index + 1).join(''), letters.slice(index + 1).join('')]);
 }
 
 /** Where `phrase` ends, if it stands at `start`, and whether it ends with a whole word. */

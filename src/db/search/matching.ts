@@ -3,7 +3,7 @@ import { parseQuery, type Query, type Term } from '../../search/query';
 import type { SearchFilters, SearchRequest } from '../../search/request';
 import { inPairs, startsUnspaced, type Phrase } from '../../search/words';
 import { Fragment, fragment, joinFragments } from './fragment';
-import { labelsWanted, TRASHED } from './labels';
+import { GAP, labelsWanted, TRASHED } from './labels';
 import type { WordTable } from './tables';
 
 /** A request, read once for all the statements that answer it. */
@@ -47,7 +47,13 @@ export function phraseExpression(phrase: Phrase, ending: Ending): string {
 }
 
 export function termExpressions(terms: Term[], ending: Ending = 'prefix'): string[] {
-  return terms.map((term) => anyOf(term.map((phrase) => phraseExpression(phrase, ending))));
+  const each = (phrases: Phrase[]): string[] => phrases.map((phrase) => phraseExpression(phrase, ending));
+  // Only a compound is indexed after a gap.
+  const ifCompound = ([word, splits]: [string, Phrase[]]): string =>
+    `(${quoted(`${GAP} ${word}`)} AND ${anyOf(each(splits))})`;
+  return terms.map(({ spellings, byCompound = [] }) =>
+    anyOf([...each(spellings), ...[...byCompound].map(ifCompound)]),
+  );
 }
 
 /** Selects the `slot` of each note that passes the filters and matches all of `expressions`. */
@@ -73,7 +79,7 @@ export function holdsPhrase(column: string, phrase: Phrase, ending: Ending = 'pr
 
 /** Whether a column of spaced words holds the term in any spelling, as 1 or 0. */
 export function holdsTerm(column: string, term: Term): Fragment {
-  const spellings = term.map((phrase) => holdsPhrase(column, phrase));
+  const spellings = term.spellings.map((phrase) => holdsPhrase(column, phrase));
   return fragment`(${joinFragments(spellings, ' OR ')})`;
 }
 
@@ -82,6 +88,6 @@ const MOST_TERMS_WEIGHED = 8;
 
 /** The longest terms first, since they tend to be the rarest. */
 export function tellingTerms(terms: Term[]): Term[] {
-  const lengthOf = ([phrase = []]: Term): number => phrase.join('').length;
+  const lengthOf = ({ spellings: [phrase = []] }: Term): number => phrase.join('').length;
   return [...terms].sort((first, second) => lengthOf(second) - lengthOf(first)).slice(0, MOST_TERMS_WEIGHED);
 }
