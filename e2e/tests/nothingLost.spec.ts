@@ -34,6 +34,37 @@ test('going to the background saves without waiting for a timer', async ({ page,
   await expect(home.titles).toHaveText(['call back']);
 });
 
+test('reloading the tab right after the last key keeps it', async ({ page, home, editor }) => {
+  await home.launch();
+  await home.startNote();
+  await editor.type('room 214');
+  await page.reload();
+  await home.row('room 214').click();
+  await editor.body.click();
+  await editor.type(' Tuesday');
+  await editor.press('Back');
+  await page.reload();
+  await expect(home.titles).toHaveText(['room 214 Tuesday']);
+});
+
+test("the browser's Back closes a sheet, then the note, and only then leaves", async ({
+  page,
+  home,
+  editor,
+}) => {
+  await home.launch();
+  await home.startNote();
+  await editor.type('room 214');
+  await editor.press('More');
+  await expect(page.getByRole('menu')).toBeVisible();
+  await page.goBack();
+  await expect(editor.title).toBeVisible();
+  await page.goBack();
+  await expect(home.titles).toHaveText(['room 214']);
+  await page.evaluate(() => history.back());
+  await expect(page).toHaveURL('about:blank');
+});
+
 test('a reload of the editor page keeps the text', async ({ home, editor }) => {
   await home.launch();
   await home.startNote();

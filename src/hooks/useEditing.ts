@@ -5,6 +5,7 @@ import type { PageEvents } from '../document/bridge';
 import { i18n } from '../i18n';
 import { LIMITS } from '../model/limits';
 import { Refusal } from '../model/refusal';
+import { lastWordsOf } from '../services/editor/lastWords';
 import type { EditorSession } from '../services/editor/session';
 import { useNotebook } from '../store/notebook';
 import { showFailure } from '../store/notices';
@@ -56,7 +57,7 @@ export function useEditorGuards(): void {
   useEffect(() => {
     // A failed save shows in the editor's own banner.
     const save = (): void => void editor.saveNow().catch(() => undefined);
-    return watchAppExit(save, () => editor.draft?.isUnsaved ?? false);
+    return watchAppExit(save, () => lastWordsOf(editor.draft));
   }, [editor]);
   useEffect(
     () =>

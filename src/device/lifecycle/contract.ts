@@ -1,2 +1,8 @@
-/** Calls `save` whenever the app may be about to stop. Returns a function that stops watching. */
-export type WatchAppExit = (save: () => void, hasUnsaved: () => boolean) => () => void;
+/**
+ * Calls `save` whenever the app may be about to stop. Where a write cannot finish by then, what `unsaved` returns is
+ * left behind for the next start. Returns a function that stops watching.
+ */
+export type WatchAppExit = (save: () => void, unsaved: () => string | undefined) => () => void;
+
+/** Hands over what the last run left behind, if anything. It is forgotten once `store` has resolved. */
+export type TakeLeftBehind = (store: (unsaved: string) => Promise<void>) => Promise<void>;

@@ -1,5 +1,5 @@
 import { AppState, Platform } from 'react-native';
-import type { WatchAppExit } from './contract';
+import type { TakeLeftBehind, WatchAppExit } from './contract';
 
 export const watchAppExit: WatchAppExit = (save) => {
   const subscriptions = [
@@ -9,3 +9,6 @@ export const watchAppExit: WatchAppExit = (save) => {
   ];
   return () => subscriptions.forEach((subscription) => subscription.remove());
 };
+
+/** A phone lets an app finish its write in the background. */
+export const takeLeftBehind: TakeLeftBehind = async () => undefined;

@@ -1,16 +1,30 @@
-import type { WatchAppExit } from './contract';
+import type { TakeLeftBehind, WatchAppExit } from './contract';
 
-export const watchAppExit: WatchAppExit = (save, hasUnsaved) => {
+const LEFT_BEHIND = 'unsavedNote';
+
+export const watchAppExit: WatchAppExit = (save, unsaved) => {
   const watching = new AbortController();
   const { signal } = watching;
   document.addEventListener('visibilitychange', () => document.visibilityState === 'hidden' && save(), {
     signal,
   });
-  // A closing tab does not wait for a write. The browser's "Leave site?" question gives it the time.
-  const askIfUnsaved = (event: Event): void => {
-    if (hasUnsaved()) event.preventDefault();
-    save();
+  // A closing tab does not wait for the database. If this storage is full too, the browser asks before leaving.
+  const leaveBehind = (event: Event): void => {
+    try {
+      const text = unsaved();
+      if (text) localStorage.setItem(LEFT_BEHIND, text);
+    } catch {
+      event.preventDefault();
+    }
   };
-  window.addEventListener('beforeunload', askIfUnsaved, { signal });
+  window.addEventListener('beforeunload', leaveBehind, { signal });
+  window.addEventListener('pagehide', leaveBehind, { signal });
   return () => watching.abort();
+};
+
+export const takeLeftBehind: TakeLeftBehind = async (store) => {
+  const text = localStorage.getItem(LEFT_BEHIND);
+  if (text === null) return;
+  await store(text);
+  localStorage.removeItem(LEFT_BEHIND);
 };

@@ -47,8 +47,10 @@ export class Draft {
     this.unwrittenMedia = opened.attachments ?? [];
   }
 
-  get isUnsaved(): boolean {
-    return !isEmpty(this.content) && this.differsFromWritten(this.content);
+  /** What a save would write now. */
+  get unsavedEdit(): NoteEdit | undefined {
+    if (isEmpty(this.content) || !this.differsFromWritten(this.content)) return undefined;
+    return { ...this.opened, ...this.content, attachments: this.unwrittenMedia };
   }
 
   edit(change: Partial<NoteContent>): void {
