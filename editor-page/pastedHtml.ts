@@ -1,7 +1,13 @@
+import { mendLists } from './pastedLists';
+
 /** Elements that a browser puts on their own line, and that ProseMirror would run together. */
 const OWN_LINE = 'tr, caption, dt, summary, details, nav, main, legend, center, menu, dialog, option';
 const OWN_WORD = 'td, th, button, label, textarea, rt, text';
 const NOT_TEXT = 'script, style, template, noscript, title';
+const BLOCK = 'p, div, ul, ol, h1, h2, h3, h4, h5, h6';
+
+const ON_THE_LINE = '0123456789+-−=()';
+const OFF_THE_LINE: Record<string, string> = { SUP: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾', SUB: '₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎' };
 
 /** Marks the editor's own copy, which needs no mending. */
 const OWN_COPY = '[data-pm-slice]';
@@ -34,6 +40,24 @@ function retag(element: HTMLElement, tag: 'div' | 'span'): void {
   element.replaceWith(replacement);
 }
 
+/** A note has no superscript, and without one 10² would read as 102. */
+function shiftDigits(element: HTMLElement): void {
+  const holder = element.querySelector('a') ?? element;
+  const shifted = [...(holder.textContent ?? '')].map(
+    (character) => OFF_THE_LINE[element.tagName]?.[ON_THE_LINE.indexOf(character)],
+  );
+  if (shifted.every(Boolean)) holder.textContent = shifted.join('');
+}
+
+/** A line break with no text around it is one blank line, where a paragraph that held it would be two. */
+function keepBlankLine(lineBreak: HTMLElement): void {
+  const { previousSibling, nextSibling, parentElement, ownerDocument } = lineBreak;
+  const neighbours = [previousSibling, nextSibling].filter(Boolean);
+  if (!neighbours.every((node) => node instanceof Element && node.matches(BLOCK))) return;
+  if (neighbours.length > 0) lineBreak.replaceWith(ownerDocument.createElement('p'));
+  else if (parentElement?.matches('p, div')) parentElement.replaceWith(ownerDocument.createElement('p'));
+}
+
 /** Rewrites pasted HTML so that what the note cannot hold becomes text, with its words kept apart. */
 export function withWordsKeptApart(html: string): string {
   const template = inertTemplate(html);
@@ -43,6 +67,11 @@ export function withWordsKeptApart(html: string): string {
 
   each('pre', flattenCode);
   each('img', (image) => image.replaceWith(` ${image.getAttribute('alt') ?? ''} `));
+  each('sup, sub', shiftDigits);
+  each('br', keepBlankLine);
+  // Inline code takes no other mark, and a link's address matters more.
+  each('code', (code) => (code.closest('a[href]') ?? code.querySelector('a[href]')) && retag(code, 'span'));
+  mendLists(template.content);
   each(OWN_WORD, spaceOut);
   each('[style*="display"]', (element) => {
     const { display } = element.style;

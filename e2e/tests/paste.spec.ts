@@ -34,6 +34,41 @@ test('pasted text and HTML keep their lines and keep words apart', async ({ edit
   }
 });
 
+test('pastes from word processors and web pages keep their lists, ticks, powers and links', async ({
+  editor,
+}) => {
+  const wordItem = (level: number, marker: string, text: string) =>
+    `<p style='mso-list:l0 level${level} lfo1'><span style='mso-list:Ignore'>${marker}&nbsp;</span>${text}</p>\n`;
+  const cases = [
+    [
+      wordItem(1, '1.', 'a') + wordItem(2, '§', 'b') + wordItem(1, '2.', 'c'),
+      '<ol><li><p>a</p><ul><li><p>b</p></li></ul></li><li><p>c</p></li></ol>',
+    ],
+    [
+      '<ol><li><h3>a</h3>b</li><li><pre>c</pre></li><li>d</li></ol>',
+      '<ol><li><p><strong>a</strong></p><p>b</p></li><li><p><br></p><pre><code>c</code></pre></li><li><p>d</p></li></ol>',
+    ],
+    ['<p>10<sup>-2</sup> of H<sub>2</sub>O, 1<sup>st</sup></p>', '<p>10⁻² of H₂O, 1st</p>'],
+    [
+      '<p><a href="https://example.com"><code>a</code></a> <code>b</code></p>',
+      '<p><a>a</a> <code>b</code></p>',
+    ],
+    ['<div>a</div><div><br></div><p>b</p><br><p>c</p>', '<p>a</p><p><br></p><p>b</p><p><br></p><p>c</p>'],
+  ];
+  for (const [html, expected] of cases) {
+    await editor.clear();
+    await editor.paste({ 'text/html': html });
+    expect.soft((await editor.body.innerHTML()).replace(/ [\w-]+="[^"]*"/g, '')).toBe(expected);
+  }
+
+  await editor.clear();
+  await editor.paste({
+    'text/html': '<ul><li><input type="checkbox" checked> tea</li><li><input type="checkbox"> jam</li></ul>',
+  });
+  await expect(editor.body.getByRole('checkbox', { name: 'tea' })).toBeChecked();
+  await expect(editor.body.getByRole('checkbox', { name: 'jam' })).not.toBeChecked();
+});
+
 test("three lines from the keyboard's clipboard strip stay three lines", async ({ page, editor }) => {
   await page.keyboard.insertText('12 High St\nLeeds\nLS1 4AP');
   expect(await lines(editor)).toEqual(['12 High St', 'Leeds', 'LS1 4AP']);
