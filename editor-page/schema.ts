@@ -4,11 +4,20 @@ import { StarterKit } from '@tiptap/starter-kit';
 import { AttachmentBlock } from './attachment';
 import { checkboxLabel } from './look';
 
+/** Puts bullets, boxes and bars on the side where their text starts. */
+const OWN_DIRECTION = { HTMLAttributes: { dir: 'auto' } };
+
 /** Every node and mark that a body may hold, and undo. */
 export const NOTE_SCHEMA: Extensions = [
   // A trailing paragraph that added itself would count as an edit of a note that was only opened.
-  StarterKit.configure({ trailingNode: false, link: { openOnClick: false } }),
-  TaskList,
+  StarterKit.configure({
+    trailingNode: false,
+    link: { openOnClick: false },
+    bulletList: OWN_DIRECTION,
+    orderedList: OWN_DIRECTION,
+    blockquote: OWN_DIRECTION,
+  }),
+  TaskList.configure(OWN_DIRECTION),
   TaskItem.configure({
     nested: true,
     a11y: { checkboxLabel: (item) => item.textContent || checkboxLabel() },

@@ -125,3 +125,18 @@ test('Delete offers Undo; Trash restores, and destroys only when confirmed', asy
   await home.press('Back');
   await expect(home.titles).toHaveText(['One']);
 });
+
+test('a right-to-left checklist has its boxes on the right', async ({ home, editor }) => {
+  await home.launch();
+  await home.startNote('Checklist');
+  await editor.type('حليب');
+  expect((await editor.body.getByRole('checkbox').boundingBox())?.x).toBeGreaterThan(300);
+});
+
+test('a match at the end of a long title opens in view', async ({ page, home, search }) => {
+  await home.launch();
+  await home.writeNote(`${'and so on '.repeat(20)}osmosis`);
+  await search.open('osmosis');
+  await search.rows.click();
+  await expect(page.getByTestId('editor-pane').getByTestId('match')).toBeInViewport({ ratio: 1 });
+});

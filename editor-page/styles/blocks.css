@@ -98,7 +98,8 @@ hr {
   justify-content: center;
   width: 48px;
   height: 48px;
-  margin: -4px -2px -4px -14px;
+  margin: -4px -2px;
+  margin-inline-start: -14px;
   user-select: none;
 }
 

@@ -6,7 +6,7 @@ import {
   type EditorBridge,
 } from '@10play/tentap-editor';
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, TextInput } from 'react-native';
+import { Keyboard, Platform, StyleSheet, TextInput } from 'react-native';
 import type { PageCall, PageEvent } from '../../document/bridge';
 import { EDITOR_PAGE } from '../../generated/editorPage';
 import { i18n } from '../../i18n';
@@ -42,6 +42,8 @@ export default memo(function PageHost({ page }: { page: PageLink }): ReactNode {
 
   useEffect(() => {
     const raiseKeyboard = (): void => {
+      // tentap waits 100 ms on Android, and keys typed meanwhile would miss the page.
+      if (Keyboard.isVisible()) return bridge.webviewRef.current?.requestFocus();
       // Android raises its keyboard only for a native input, and then keeps it up as the page takes the focus.
       keyboardRaiser.current?.focus();
       bridge.focus(null);

@@ -1,12 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
-import { marksIn } from '../../search/highlight';
+import { excerptOf, type Frame } from '../../search/excerpt';
+import { occurrencesIn } from '../../search/highlight';
+import { parseQuery } from '../../search/query';
 import { useEditorState, useNotebook } from '../../store/notebook';
 import { showFailure } from '../../store/notices';
 import { usePalette } from '../../theme/themes';
 import { TYPE_SCALE } from '../../theme/typography';
 import { MarkedText } from '../MarkedText';
+
+/** What the field's three lines hold. */
+const FIELD_FRAME: Frame = { visible: 60, leadIn: 30, limit: Infinity };
 
 export function TitleField(): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +22,8 @@ export function TitleField(): ReactNode {
   const isEditable = useEditorState(({ access }) => access === 'editable');
   const [isFocused, setFocused] = useState(false);
   // An input cannot highlight its text, so a marked copy covers it until it is tapped.
-  const marks = query === '' || isFocused ? [] : marksIn(title, query);
+  const occurrences = query === '' || isFocused ? [] : occurrencesIn(title, parseQuery(query).terms);
+  const isMarked = occurrences.length > 0;
 
   const retitle = (typed: string): void => {
     try {
@@ -48,12 +54,12 @@ export function TitleField(): ReactNode {
         blurOnSubmit
         submitBehavior="submit"
         returnKeyType="next"
-        style={[styles.title, { color: marks.length > 0 ? 'transparent' : palette.onSurface }]}
+        style={[styles.title, { color: isMarked ? 'transparent' : palette.onSurface }]}
       />
-      {marks.length > 0 && (
+      {isMarked && (
         <View aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>
-          <Text style={[styles.title, { color: palette.onSurface }]}>
-            <MarkedText text={title} marks={marks} />
+          <Text numberOfLines={3} style={[styles.title, { color: palette.onSurface }]}>
+            <MarkedText {...excerptOf({ text: title, occurrences }, FIELD_FRAME)} />
           </Text>
         </View>
       )}
