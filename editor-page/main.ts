@@ -20,7 +20,8 @@ const editor = new Editor({
   editable: false,
   extensions: [...NOTE_SCHEMA, BodyLook, FaithfulPaste, LengthLimit, FindMarks],
   enableCoreExtensions: { delete: false, focusEvents: false },
-  // The other paste rules would eat the underscores of `__init__` as formatting.
+  // The other rules would eat the underscores of `__init__` as formatting.
+  enableInputRules: ['bulletList', 'orderedList', 'taskItem', 'heading', 'blockquote', 'codeBlock'],
   enablePasteRules: ['link'],
   coreExtensionOptions: { clipboardTextSerializer: { blockSeparator: '\n' } },
   editorProps: { scrollThreshold: CURSOR_CLEARANCE, scrollMargin: CURSOR_CLEARANCE },

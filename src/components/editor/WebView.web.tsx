@@ -34,7 +34,7 @@ export function WebView({ ref, ...props }: WebViewProps & { ref?: Ref<Handle> })
       const inner = frame.current?.contentDocument;
       inner?.head.append(Object.assign(inner.createElement('script'), { text }));
     },
-    requestFocus: () => frame.current?.focus({ preventScroll: true }),
+    requestFocus: () => frame.current?.contentWindow?.focus(),
   }));
   useImperativeHandle(ref, () => handle, [handle]);
 

@@ -70,7 +70,8 @@ export class PageMirror {
     const load = (this.load = ++lastLoad);
     this.edits = 0;
     // A page that reloads later may be under a camera or a sheet, where a keyboard is not wanted.
-    const isFocused = takesFocus && cursor === undefined;
+    // One that boots late must not take the cursor from a title that is being typed.
+    const isFocused = takesFocus && cursor === undefined && this.draft.content.title === '';
     const isReadable = await page.call('load', {
       load,
       body: this.draft.content.body,
