@@ -9,6 +9,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// jest-expo's own stub would hide the fake.
+jest.mock('expo-file-system/legacy', () => jest.requireActual('../../__mocks__/expo-file-system/legacy'));
 
 // The read cache forgets unused results after minutes, which must not keep Jest waiting.
 timeoutManager.setTimeoutProvider({

@@ -59,7 +59,7 @@ export class HomeView extends AnyView {
     await this.page.mouse.move(200, 400);
     await expect(async () => {
       for (const title of await this.titlesInOrder()) seen.add(title);
-      await this.row([...seen].at(-1)!).evaluate((row) => row.scrollIntoView());
+      await this.row([...seen].at(-1)!).evaluateAll(([row]) => row?.scrollIntoView());
       expect(seen).toContain(lastTitle);
     }).toPass({ intervals: [50], timeout: 60_000 });
     return [...seen];
