@@ -1,12 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, Suspense, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { lazy, useMemo, type ReactNode } from 'react';
 import { useTheme } from 'react-native-paper';
-import { Underlay } from '../components/Overlay';
 import { loadCanvasEngine } from '../device/canvasEngine';
 import { useMotionMs } from '../theme/motion';
+import { CoveringFrame } from './CoveringFrame';
 import type { OuterRoutes } from './routes';
 import { Workspace } from './Workspace';
 
@@ -18,19 +16,11 @@ const Sketching = lazy(() => loadCanvasEngine().then(() => import('../screens/Sk
 const { Group, Navigator, Screen } = createNativeStackNavigator<OuterRoutes>();
 
 export function OuterStack(): ReactNode {
-  const { t } = useTranslation();
   const animation = useMotionMs() ? 'slide_from_bottom' : 'none';
   const { dark, colors } = useTheme();
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.background } }),
     [dark, colors],
-  );
-  const loading = (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      color={colors.primary}
-      style={StyleSheet.absoluteFill}
-    />
   );
   // These are cards, since a native modal would cover the app's dialogs and toasts.
   return (
@@ -38,10 +28,8 @@ export function OuterStack(): ReactNode {
       <Navigator screenOptions={{ headerShown: false, animation, gestureEnabled: false }}>
         <Screen name="Workspace" component={Workspace} />
         <Group
-          screenLayout={({ children }) => (
-            <Underlay>
-              <Suspense fallback={loading}>{children}</Suspense>
-            </Underlay>
+          screenLayout={({ navigation, children }) => (
+            <CoveringFrame onBack={navigation.goBack}>{children}</CoveringFrame>
           )}
         >
           <Screen name="AudioRecorder" component={AudioRecorder} />
