@@ -9,6 +9,7 @@ const STEPS: Record<string, () => void> = {
   lint: () => runCommand('npm run -s lint'),
   format: () => runCommand('npx prettier --check .'),
   types: () => runCommand('npm run -s typecheck'),
+  structure: () => runCommand('npm run -s structure'),
   jest: () => runCommand('npx jest'),
   bundles: checkPhoneBundles,
   permissions: checkPermissions,
