@@ -46,7 +46,10 @@ abstract class Entry {
   }
 
   async copy(to: Entry, { overwrite = false } = {}) {
-    fs.copyFileSync(this.path, await this.clearTarget('copy', to, overwrite));
+    const target = await this.clearTarget('copy', to, overwrite);
+    // Android copies as many bytes as the descriptor reports, and a provider's pipe reports none.
+    if (this.uri.startsWith('content:')) fs.writeFileSync(target, '');
+    else fs.copyFileSync(this.path, target);
   }
 
   async move(to: Entry, { overwrite = false } = {}) {
@@ -64,10 +67,6 @@ export class File extends Entry {
 
   get size() {
     return this.stats?.size ?? null;
-  }
-
-  get lastModified() {
-    return this.stats ? Math.floor(this.stats.mtimeMs) : null;
   }
 
   create({ overwrite = false } = {}) {

@@ -13,7 +13,8 @@ export async function openDatabaseAsync(name: string, { finalizeUnusedStatements
   defaultDatabaseDirectory = phoneDisk.folder('document/SQLite');
   // Phones do not run SQLite in the defensive mode that this library turns on.
   const sqlite = new Sqlite(join(defaultDatabaseDirectory, name)).unsafeMode();
-  sqlite.pragma('foreign_keys = OFF');
+  // How expo-sqlite's build of SQLite starts out.
+  sqlite.exec('PRAGMA foreign_keys = OFF; PRAGMA temp_store = MEMORY');
   const announced = (statement: string) => {
     phoneDisk.beforeStatement(statement);
     return statement;

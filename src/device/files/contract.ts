@@ -14,8 +14,6 @@ export interface ChunkWriter {
 export interface ListedFile {
   /** From the area's root, as in `media/a.jpg`. */
   path: string;
-  /** A file that was moved or copied here may keep the time of its original. */
-  modifiedAt: number;
 }
 
 /**

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import type { FileArea, FreeBytes } from './contract';
 
 function areaAt(root: () => Directory): FileArea {
@@ -23,9 +24,9 @@ function areaAt(root: () => Directory): FileArea {
       return file.exists ? file.size : null;
     },
     async takeIn(uri, path, how) {
-      // Moving a content: URI would fail, or delete the user's own document.
-      const action = uri.startsWith('content:') ? 'copy' : how;
-      await new File(uri)[action](target(path), { overwrite: true });
+      // Another app may serve its file through a pipe, which `File.copy` takes for an empty file.
+      if (uri.startsWith('content:')) await copyAsync({ from: uri, to: target(path).uri });
+      else await new File(uri)[how](target(path), { overwrite: true });
     },
     writeBytes: async (path, bytes) => target(path).write(bytes),
     writeBase64: async (path, base64) => target(path).write(base64, { encoding: 'base64' }),
@@ -57,7 +58,7 @@ function areaAt(root: () => Directory): FileArea {
       const directory = new Directory(root(), folder);
       return (directory.exists ? directory.list() : [])
         .filter((entry) => entry instanceof File)
-        .map((file) => ({ path: `${folder}/${file.name}`, modifiedAt: file.lastModified ?? Date.now() }));
+        .map((file) => ({ path: `${folder}/${file.name}` }));
     },
   };
 }

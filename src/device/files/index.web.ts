@@ -98,8 +98,7 @@ function areaAt(root: string): FileArea {
       const files: ListedFile[] = [];
       const directory = await folderAt(folder.split('/')).catch(nullIfMissing);
       for await (const [name, entry] of directory ?? []) {
-        const file = entry instanceof FileSystemFileHandle && (await entry.getFile().catch(nullIfMissing));
-        if (file) files.push({ path: `${folder}/${name}`, modifiedAt: file.lastModified });
+        if (entry.kind === 'file') files.push({ path: `${folder}/${name}` });
       }
       return files;
     },
