@@ -5,6 +5,9 @@ import { mendIndex } from '../src/db/search/rebuild';
 import { explainFailure } from '../src/i18n/failures';
 import { Refusal } from '../src/model/refusal';
 import { restore } from '../src/services/backup';
+import { openArchive } from '../src/services/backup/archive';
+import { Job } from '../src/services/backup/job';
+import { writeZip } from '../src/services/backup/zip/writeZip';
 import {
   closePhone,
   contentsOf,
@@ -105,6 +108,20 @@ it.each([
   expect(request.choose).not.toHaveBeenCalled();
   expect([await contentsOf(db), filesUnder('document')]).toEqual(before);
   expect(filesUnder('cache')).toEqual([]);
+});
+
+it('reads a zip that it wrote with 65,000 files, and refuses one with more', async () => {
+  const chunks: Uint8Array[] = [];
+  const source = (sink) => sink(Uint8Array.of(1));
+  const files = Array.from({ length: 65_001 }, (_, index) => ({ name: `media/${index}`, source }));
+  await writeZip(files, async (chunk) => void chunks.push(chunk));
+  const zip = Buffer.concat(chunks);
+  const file = { size: zip.length, read: async (offset, length) => zip.subarray(offset, offset + length) };
+  expect(await openArchive(file, new Job()).catch(explainFailure)).toMatch(/65,000 files/);
+
+  // A folder does not count.
+  for (const at of [zip.indexOf('media/65000'), zip.lastIndexOf('media/65000')]) zip.write('media/last/', at);
+  expect((await openArchive(file, new Job())).find('media/64999')?.size).toBe(1);
 });
 
 it('a bit flipped anywhere is refused, or changes nothing that is restored', async () => {

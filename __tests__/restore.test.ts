@@ -1,5 +1,6 @@
-import { rmSync } from 'node:fs';
+import { rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { swapMediaFile } from '../src/db/attachmentTable';
 import { writeCategory } from '../src/db/categoryTable';
 import type { Database } from '../src/db/driver/contract';
 import { pinNote } from '../src/db/noteFiling';
@@ -69,6 +70,20 @@ describe('Replace', () => {
     await restoreZip(db, zip);
     expect(await contentsOf(db)).toEqual(original);
     expect(filesUnder('document/media')).toHaveLength(4);
+  });
+
+  it('keeps a file that the backup lacks and the phone has under another name', async () => {
+    ({ zip } = await saveBackup(db, { withoutVideos: true, now: NOW + 1000 }));
+    await swapMediaFile(db, 'media/clip.mp4', storedMedia('small', 'fewer frames'), NOW);
+    rmSync(join(phoneDisk.folder('document/media'), 'clip.mp4'));
+    await restoreZip(db, zip);
+    const [[path]] = await rows("localUri FROM attachments WHERE id = 'clip'");
+    expect(String(mediaAt(path))).toBe('fewer frames');
+  });
+
+  it('gives back the space that its log took', async () => {
+    await restoreZip(db, zip);
+    expect(statSync(join(phoneDisk.folder('document/SQLite'), 'notebook.db-wal')).size).toBe(0);
   });
 
   it('mends a damaged search index', async () => {

@@ -147,3 +147,19 @@ it('a restore over a damaged database keeps that file and its media, wherever it
   );
   expect(opened).toBe(1);
 });
+
+it('a restore over a damaged database that runs out of room takes its copies back, and can be tried again', async () => {
+  await usedPhone();
+  await closePhone();
+  phoneDisk.put('document/SQLite', 'notebook.db', 'what is left of the database');
+  phoneDisk.beforeChange = (action) => {
+    if (action === 'copy' && filesUnder('document/notebook.kept').length > 0) throw new Error('ENOSPC');
+  };
+  await expect(recover(requestFor(zip))).rejects.toThrow('ENOSPC');
+  expect(filesUnder('document/notebook.kept')).toEqual([]);
+
+  phoneDisk.beforeChange = () => undefined;
+  await recover(requestFor(zip));
+  expect(await stateOf(await startPhone())).toEqual(backedUp);
+  expect(String(mediaAt('notebook.kept/media/mine.png'))).toBe('my own photo');
+});

@@ -2,8 +2,9 @@ import type { Sql } from '../driver/contract';
 import { databaseFiles } from '../driver/open';
 
 const SCRATCH = 'scratch.db';
-const BATCH_ROWS = 500;
 const BATCH_BYTES = 250_000;
+/** What a row takes in memory, however short it is. */
+const LEAST_ROW_BYTES = 500;
 
 export const removeScratch = (): Promise<void> => databaseFiles.remove(SCRATCH);
 
@@ -29,23 +30,18 @@ export async function eachBatch<Row>(
   condition: string,
   visit: (rows: Row[], bytes: number) => Promise<void>,
 ): Promise<void> {
-  for (let after = 0; ;) {
-    const [span] = await sql.all<{ last: number | null; bytes: number }>(
-      `SELECT max(place) AS last, sum(bytes) AS bytes FROM (
-         SELECT *, sum(bytes) OVER (ORDER BY place) - bytes AS bytesBefore FROM (
-           SELECT rowid AS place, bytes FROM scratch.${table}
-           WHERE rowid > CAST(? AS INTEGER) ORDER BY rowid LIMIT ${BATCH_ROWS}))
-       WHERE bytesBefore < ${BATCH_BYTES}`,
-      [after],
-    );
-    if (!span?.last) return;
+  const batches = await sql.all<{ first: number; last: number; bytes: number }>(
+    `SELECT min(place) AS first, max(place) AS last, sum(bytes) AS bytes FROM (
+       SELECT rowid AS place, bytes, sum(max(bytes, ${LEAST_ROW_BYTES})) OVER (ORDER BY rowid) AS bytesSoFar
+       FROM scratch.${table})
+     GROUP BY CAST(bytesSoFar / ${BATCH_BYTES} AS INTEGER) ORDER BY first`,
+  );
+  for (const { first, last, bytes } of batches) {
     const rows = await sql.all<Row>(
-      `SELECT * FROM scratch.${table} AS item
-       WHERE rowid > CAST(? AS INTEGER) AND rowid <= CAST(? AS INTEGER) AND ${condition} ORDER BY rowid`,
-      [after, span.last],
+      `SELECT * FROM scratch.${table} AS item WHERE rowid BETWEEN ? AND ? AND ${condition} ORDER BY rowid`,
+      [first, last],
     );
-    await visit(rows, span.bytes);
-    after = span.last;
+    await visit(rows, bytes);
   }
 }
 

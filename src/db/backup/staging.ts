@@ -70,3 +70,14 @@ export async function lossOf(sql: Sql, list: string): Promise<Loss> {
   );
   return loss as Loss;
 }
+
+/** For the attachments that both have: each path as the backup names it, and as the notebook does. */
+export async function ownPathsOfStaged(sql: Sql): Promise<Map<string, string>> {
+  const pairsOf = (column: string): string => `
+    SELECT json ->> '${column}' AS named, ${column} AS own
+    FROM attachments JOIN scratch.attachmentsStaged USING (id, noteId) WHERE named != own`;
+  const pairs = await sql.all<{ named: string; own: string }>(
+    `${pairsOf('localUri')} UNION ALL ${pairsOf('thumbnailUri')}`,
+  );
+  return new Map(pairs.map(({ named, own }) => [named, own]));
+}

@@ -44,3 +44,6 @@ export function cancelOlderReminders(tx: Sql): Promise<void> {
       WHERE (rival.noteId = reminders.noteId OR rival.todoItemId = reminders.todoItemId)
         AND rival.state = 'scheduled' AND (rival.updatedAt, -rival.rowid) > (reminders.updatedAt, -reminders.rowid))`);
 }
+
+/** SQLite's log keeps the size of its largest transaction until the database is closed, which a phone never does. */
+export const emptyLog = (sql: Sql): Promise<void> => sql.exec('PRAGMA main.wal_checkpoint(TRUNCATE)');

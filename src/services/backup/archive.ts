@@ -1,8 +1,9 @@
 import { sumBy } from 'es-toolkit/math';
 import type { ChunkReader } from '../../device/files/contract';
 import { Refusal } from '../../model/refusal';
-import { checkLimits, MANIFEST_FILE } from './format';
 import type { Job } from './job';
+import { checkLimits } from './limits';
+import { MANIFEST_FILE } from './manifest';
 import { listZip } from './zip/listZip';
 import type { ZipEntry } from './zip/pourEntry';
 

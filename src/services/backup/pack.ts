@@ -10,8 +10,9 @@ import type { Settings } from '../../model/settings';
 import { openArchive } from './archive';
 import { fillFile, pourFile, withReader, type Sink } from './chunks';
 import { LIST_NAMES, type ListName } from './entities';
-import { BACKUP_VERSION, checkLimits, checkRoom, DATA_FILE, MANIFEST_FILE } from './format';
 import type { Job } from './job';
+import { checkLimits, checkRoom } from './limits';
+import { DATA_FILE, MANIFEST_FILE, manifestText } from './manifest';
 import { BACKUP_FOLDER, inWorkspace } from './workspace';
 import { writeData } from './writeData';
 import { pourEntry } from './zip/pourEntry';
@@ -86,7 +87,7 @@ async function pack(
     bytes += size ?? 0;
     await job.advance(0);
   }
-  const manifest = JSON.stringify({ version: BACKUP_VERSION, createdAt: new Date(now), counts }, null, 2);
+  const manifest = manifestText({ createdAt: now, counts });
   const files: ZipFile[] = [
     { name: MANIFEST_FILE, source: (sink) => sink(new TextEncoder().encode(manifest)) },
     { name: DATA_FILE, source: (sink) => writeData(db, settings, job, sink) },
@@ -119,7 +120,8 @@ export async function backUp(db: Database, request: BackupRequest): Promise<Save
       job.finish('saving');
       const address = await cache.address(path);
       await save(address, name);
-      await writeLastBackup(db, now);
+      // The file is safe now, even if the phone is too full to record that.
+      await Promise.allSettled([writeLastBackup(db, now)]);
       return { ...packed, name, address, withoutVideos };
     });
   } catch (failure) {

@@ -1,8 +1,8 @@
 import { JSONParser } from '@streamparser/json';
 import { Buffer } from 'buffer';
+import { InvalidData } from './checked';
 import type { Source } from './chunks';
-import { BACKUP_LIMITS, ITEM_TOO_LARGE } from './format';
-import { InvalidData } from './load';
+import { checkItemSize } from './limits';
 
 export interface JsonValue {
   /** The keys that lead to it from the top. */
@@ -51,6 +51,8 @@ export async function readJson(
     keepStack: false,
     stringBufferSize: STRING_BUFFER_BYTES,
   });
+  // The parser's own decoder drops a U+FEFF that begins a string, and no option changes that.
+  parser['tokenizer'].bufferedString.decoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
   const values: JsonValue[] = [];
   parser.onValue = ({ value, key, stack }) => {
     values.push({ value, path: [...stack.slice(1).map((level) => level.key), key] });
@@ -60,7 +62,7 @@ export async function readJson(
   await source(async (chunk) => {
     parsing(() => parser.write(transcode(chunk)));
     unfinishedBytes = values.length > 0 ? 0 : unfinishedBytes + chunk.length;
-    if (unfinishedBytes > BACKUP_LIMITS.itemBytes) throw new InvalidData(ITEM_TOO_LARGE);
+    checkItemSize(unfinishedBytes);
     await visit(values.splice(0));
   });
   if (!parser.isEnded) throw new InvalidData('Expected JSON. The text ends too early');

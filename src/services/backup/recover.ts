@@ -10,7 +10,13 @@ import { restore, type RestoreRequest } from './restore';
 /** The next start sweeps away media without a row. Copying, not moving, leaves the old notebook whole until then. */
 async function keepOtherMedia(restored: Sql, folder: string): Promise<void> {
   const paths = (await documents.list('media')).map(({ path }) => path);
-  for (const path of await unusedPaths(restored, paths)) await documents.copy(path, `${folder}/${path}`);
+  try {
+    for (const path of await unusedPaths(restored, paths)) await documents.copy(path, `${folder}/${path}`);
+  } catch (failure) {
+    // Copies that filled the device would leave no room for another try.
+    await Promise.allSettled([documents.remove(folder)]);
+    throw failure;
+  }
 }
 
 /** Restores into a new database, beside one that will not open. That one is never written to. */

@@ -5,11 +5,12 @@ import { Refusal } from '../../model/refusal';
 import type { Settings } from '../../model/settings';
 import { clipped } from '../../model/text';
 import type { Archive } from './archive';
+import { checked, InvalidData } from './checked';
 import type { Source } from './chunks';
 import { LIST_NAMES, SETTINGS_SCHEMA, type ListName } from './entities';
-import { DATA_FILE, MANIFEST_FILE, manifestOf, type Manifest } from './format';
+import { EntityChecker } from './entityChecker';
 import type { Job } from './job';
-import { checked, EntityChecker, InvalidData } from './load';
+import { DATA_FILE, MANIFEST_FILE, manifestOf, type Manifest } from './manifest';
 import { readJson, type JsonValue } from './readJson';
 import { pourEntry, type ZipEntry } from './zip/pourEntry';
 

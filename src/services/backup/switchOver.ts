@@ -1,5 +1,5 @@
-import { readStaged, stagedBytes, type RestoreMode } from '../../db/backup/staging';
-import { cancelOlderReminders, eraseLists, uniteNamesakes } from '../../db/backup/tidying';
+import { ownPathsOfStaged, readStaged, stagedBytes, type RestoreMode } from '../../db/backup/staging';
+import { cancelOlderReminders, emptyLog, eraseLists, uniteNamesakes } from '../../db/backup/tidying';
 import { mediaPaths } from '../../db/attachmentTable';
 import type { Database, Sql } from '../../db/driver/contract';
 import { listFolders } from '../../db/folderTable';
@@ -73,7 +73,8 @@ export async function switchOver(db: Database, change: Switch): Promise<void> {
   job.begin('restoring', total);
 
   const oldPaths = await mediaPaths(db);
-  const places: Places = new Map();
+  // A file that the backup lacks may be here under another name, as a clip is once it has been compressed.
+  const places = await ownPathsOfStaged(db);
   try {
     for (const file of files) {
       places.set(file.path, await placeFile(file));
@@ -83,6 +84,6 @@ export async function switchOver(db: Database, change: Switch): Promise<void> {
   } finally {
     // A file that was there before may belong to a database that will not open, and so have no row in this one.
     const added = files.flatMap(({ path, isAlreadyThere }) => (!isAlreadyThere && places.get(path)) || []);
-    await Promise.allSettled([removeUnusedFiles(db, [...oldPaths, ...added])]);
+    await Promise.allSettled([removeUnusedFiles(db, [...oldPaths, ...added]), emptyLog(db)]);
   }
 }

@@ -2,11 +2,15 @@ import { mapValues } from 'es-toolkit/object';
 import { readSnapshot } from '../../db/backup/snapshot';
 import type { Sql, SqlValue } from '../../db/driver/contract';
 import type { Settings } from '../../model/settings';
+import { checked } from './checked';
 import type { Sink } from './chunks';
 import { LIST_NAMES, SETTINGS_SCHEMA } from './entities';
-import { BACKUP_LIMITS, ITEM_TOO_LARGE } from './format';
+import { EntityChecker } from './entityChecker';
 import type { Job } from './job';
-import { checked, EntityChecker, InvalidData } from './load';
+import { checkItemSize } from './limits';
+
+/** A restore takes any body that comes with its text, so the real ones need not be parsed to check a note. */
+const ANY_BODY = { bodyJson: '{"type":"doc"}' };
 
 /** A column's value as `data.json` spells it. */
 function fieldOf(value: SqlValue, column: string): unknown {
@@ -22,7 +26,7 @@ export async function writeData(sql: Sql, settings: Settings, job: Job, sink: Si
   const encoder = new TextEncoder();
   const write = (text: string): Promise<void> => {
     const chunk = encoder.encode(text);
-    if (chunk.length > BACKUP_LIMITS.itemBytes) throw new InvalidData(ITEM_TOO_LARGE);
+    checkItemSize(chunk.length);
     return sink(chunk);
   };
 
@@ -32,7 +36,7 @@ export async function writeData(sql: Sql, settings: Settings, job: Job, sink: Si
     let separator = '\n';
     await readSnapshot(sql, name, async (rows, bytes) => {
       const items = rows.map((row) => mapValues(row, fieldOf));
-      for (const item of items) checker.read(name, item);
+      for (const item of items) checker.read(name, { ...item, ...ANY_BODY });
       await write(separator + items.map((item) => JSON.stringify(item)).join(',\n'));
       separator = ',\n';
       await job.advance(bytes);

@@ -1,8 +1,8 @@
 import ZipEntries, { type Entry } from 'jszip/lib/zipEntries';
 import type { ChunkReader } from '../../../device/files/contract';
 import { Refusal } from '../../../model/refusal';
-import { checkZipSize } from '../format';
 import type { Job } from '../job';
+import { checkZipSize } from '../limits';
 import type { ZipEntry } from './pourEntry';
 
 const LOCAL_SIGNATURE = 'PK\x03\x04';

@@ -3,7 +3,7 @@ import { Buffer } from 'buffer';
 import { chunk as inGroups } from 'es-toolkit/array';
 import JSZip from 'jszip';
 import type { Sink, Source } from '../chunks';
-import { checkZipSize } from '../format';
+import { checkZipSize } from '../limits';
 
 export interface ZipFile {
   name: string;

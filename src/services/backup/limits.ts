@@ -1,18 +1,11 @@
-import { z } from 'zod';
 import { freeBytes } from '../../device/files';
-import type { Instant } from '../../model/entities';
 import { Refusal } from '../../model/refusal';
-import { instant } from './entities';
-import { checked } from './load';
-
-export const BACKUP_VERSION = 1;
-export const MANIFEST_FILE = 'manifest.json';
-export const DATA_FILE = 'data.json';
+import { InvalidData } from './checked';
 
 const MEGABYTE = 1_000_000;
 
 /** jszip writes no zip64, so a backup stays under the older format's 4 GiB and 65,535 entries. */
-export const BACKUP_LIMITS = { bytes: 4000 * MEGABYTE, files: 65_000, itemBytes: 200 * MEGABYTE };
+const BACKUP_LIMITS = { bytes: 4000 * MEGABYTE, files: 65_000, itemBytes: 200 * MEGABYTE };
 
 const tooLarge = (): Refusal =>
   new Refusal('backupTooLarge', { gigabytes: BACKUP_LIMITS.bytes / 1e9, files: BACKUP_LIMITS.files });
@@ -35,16 +28,7 @@ export async function checkRoom(bytes: number): Promise<void> {
   });
 }
 
-export const ITEM_TOO_LARGE = `One item takes more than ${BACKUP_LIMITS.itemBytes / MEGABYTE} MB`;
-
-export interface Manifest {
-  createdAt: Instant;
-  counts: Record<string, number | undefined>;
-}
-
-export function manifestOf(json: unknown): Manifest {
-  // A later version may have changed everything else.
-  const { version } = checked(z.object({ version: z.int().positive() }), json);
-  if (version > BACKUP_VERSION) throw new Refusal('backupNewer');
-  return checked(z.object({ createdAt: instant, counts: z.record(z.string(), z.int().nonnegative()) }), json);
+export function checkItemSize(bytes: number): void {
+  const { itemBytes } = BACKUP_LIMITS;
+  if (bytes > itemBytes) throw new InvalidData(`One item takes more than ${itemBytes / MEGABYTE} MB`);
 }
