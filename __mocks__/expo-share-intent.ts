@@ -17,6 +17,9 @@ export const shareExtension = {
   fail: () => events.emit('onError', { value: 'empty uri for file sharing' }),
 };
 
+/** Android sends each share once, as an object. */
+export const sendIntent = (value: object) => events.emit('onChange', { value });
+
 // Only the native side is faked. The library's own hook and parser run.
 jest.doMock('expo-share-intent/build/ExpoShareIntentModule', () => ({
   getShareIntent: shareExtension.repeat,
@@ -31,4 +34,4 @@ jest.doMock('expo-linking', () => ({
   useLinkingURL: () => 'allonenote://dataUrl=allonenoteShareKey',
 }));
 
-export const { useShareIntent } = jest.requireActual('expo-share-intent');
+export const { ShareIntentModule, useShareIntent } = jest.requireActual('expo-share-intent');

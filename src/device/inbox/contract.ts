@@ -1,12 +1,11 @@
 export interface SharedFile {
+  /** To be copied, since it may be the user's original. */
   uri: string;
   name: string;
   /** Empty when the sender did not say. */
   mimeType: string;
   /** 0 when the sender did not say. */
   sizeBytes: number;
-  /** Whether it is a copy made for this app, and not the user's original. */
-  isOwnCopy: boolean;
 }
 
 export interface IncomingShare {

@@ -1,7 +1,9 @@
+import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { PAGE_MARGIN_POINTS as MARGIN } from '../../document/printPage';
+import { paperOf } from '../../model/paper';
 import { cache, documents } from '../files';
 import type { Outbox } from './contract';
 
@@ -34,7 +36,8 @@ export const outbox: Outbox = {
   async sendAsPdf(html, fileStem) {
     // iOS takes its margins from here, and Android from the page's own styles.
     const margins = { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN };
-    const { uri } = await printToFileAsync({ html, margins, textZoom: 100 });
+    const paper = paperOf(getLocales()[0].regionCode);
+    const { uri } = await printToFileAsync({ html, ...paper, margins, textZoom: 100 });
     await sendNewFile(`${fileStem}.pdf`, 'application/pdf', (path) => cache.takeIn(uri, path, 'move'));
   },
 };

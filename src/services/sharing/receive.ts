@@ -41,7 +41,7 @@ async function takeIn(file: SharedFile): Promise<Media> {
   // The room that recording keeps free is kept here too, so that notes can still be saved.
   if (file.sizeBytes + LIMITS.freeBytesToRecord > ((await freeBytes()) ?? Infinity))
     throw new Refusal('shareTooLarge');
-  return takeInMedia({ uri: file.uri, how: file.isOwnCopy ? 'move' : 'copy' }, { kind, mimeType });
+  return takeInMedia({ uri: file.uri, how: 'copy' }, { kind, mimeType });
 }
 
 /** Saves a share as a new note, without touching the open one. Rejects when none of it could be kept. */
@@ -65,7 +65,10 @@ export async function saveShare(db: Database, share: IncomingShare): Promise<Rec
   const note = noteWithMedia(media, text === '' ? [] : paragraphsOf(text));
   await writeNote(db, { ...note, title, folderId: (await readSettings(db)).defaultFolderId }, Date.now());
   const compressVideos = async (): Promise<void> => {
-    for (const video of media.filter(({ kind }) => kind === 'video')) await compressVideo(db, video);
+    const failures: unknown[] = [];
+    for (const video of media.filter(({ kind }) => kind === 'video'))
+      await compressVideo(db, video).catch((failure) => failures.push(failure));
+    if (failures.length > 0) throw failures[0];
   };
   return { noteId: note.id, leftOut, compressVideos };
 }

@@ -1,83 +1,18 @@
-import { existsSync, readFileSync } from 'node:fs';
-import { basename } from 'node:path';
+import { existsSync, readdirSync } from 'node:fs';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
-import { shareExtension } from 'expo-share-intent';
-import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { sendIntent, shareExtension } from 'expo-share-intent';
+import { Video } from 'react-native-compressor';
 import { App } from '../../App';
+import withoutReplayedShares from '../../plugins/withoutReplayedShares';
 import { listNotes, readContent } from '../../src/db/noteReads';
-import { documents } from '../../src/device/files';
-import { outbox } from '../../src/device/outbox';
-import { paragraphsOf } from '../../src/document/nodes';
-import { noteWithMedia, takeInMedia } from '../../src/services/media/intake';
-import { pdfHtmlOf } from '../../src/services/sharing/pdf';
 import { saveShare } from '../../src/services/sharing/receive';
-import { onPhoneNotebook, tap } from '../support/app';
+import { launchApp, onPhoneNotebook, tap } from '../support/app';
 import { freshNotebook } from '../support/notebook';
-import { chooseFromMore, openLabNote } from '../support/openNote';
+import { openLabNote } from '../support/openNote';
 import { phoneDisk } from '../support/phoneDisk';
-import { fakeFile, storedFiles } from '../support/phoneMedia';
+import { fakeBytes, fakeFile, storedFiles } from '../support/phoneMedia';
 
 const PHOTO = { format: 'jpeg', width: 4000, height: 3000 };
-const takeIn = (content: object, facts: object) =>
-  takeInMedia({ uri: fakeFile(content), how: 'move' }, facts);
-
-beforeEach(() => shareAsync.mockClear());
-
-describe('sending', () => {
-  async function sentFile() {
-    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-    const [uri, { mimeType }] = shareAsync.mock.calls.pop();
-    const path = phoneDisk.pathOf(uri);
-    return { name: basename(path), mimeType, content: readFileSync(path, 'utf8') };
-  }
-
-  it('acceptance check 12: PDF export opens the share sheet; Share sends the text or a file', async () => {
-    const media = [
-      await takeIn(PHOTO, { kind: 'image' }),
-      await takeIn({ format: 'm4a' }, { kind: 'audio', mimeType: 'audio/mp4', durationMs: 5000 }),
-      await takeIn(
-        { format: 'mp4', width: 1280, height: 720, seconds: 75 },
-        { kind: 'video', mimeType: 'video/mp4' },
-      ),
-    ];
-    const { body } = noteWithMedia(media, paragraphsOf('Results'));
-    const attachments = media.map((row) => ({ ...row, noteId: 'Lab' }));
-    const editor = await openLabNote('', { title: '<script> a/b:c', body, attachments });
-    editor.commands.insertContent('just typed');
-
-    await chooseFromMore('Export PDF');
-    const pdf = await sentFile();
-    expect(pdf).toMatchObject({ name: 'script a b c.pdf', mimeType: 'application/pdf' });
-    expect(pdf.content.replace(/base64,[^"]+/, '…')).toMatch(
-      /&lt;script&gt; a\/b:c<\/header>.*src="data:image\/jpeg;…".*Audio recording · 0:05.*Video · 1:15.*just typed/,
-    );
-
-    await chooseFromMore('Share');
-    await tap('Voice memo · 0:05');
-    expect(await sentFile()).toMatchObject({ name: basename(media[1].localUri), mimeType: 'audio/mp4' });
-    const sheet = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-    await chooseFromMore('Share');
-    await tap('Text');
-    expect(sheet).toHaveBeenCalledWith({ message: '<script> a/b:c\n\nResults\njust typed' });
-  });
-
-  it('text too long for a message goes whole, as a file', async () => {
-    const content = 'café '.repeat(20_000);
-    await outbox.sendText(content, 'Lab');
-    expect(await sentFile()).toEqual({ name: 'Lab.txt', mimeType: 'text/plain', content });
-  });
-
-  it('a PDF of many photos shrinks them to fit, and says which one is missing', async () => {
-    const media = await Promise.all(Array.from({ length: 30 }, () => takeIn(PHOTO, { kind: 'image' })));
-    await Promise.all([media[0].localUri, media[0].thumbnailUri].map(documents.remove));
-    const note = { title: '', shownTitle: 'Image', body: noteWithMedia(media).body, media };
-    const html = await pdfHtmlOf(note, { image: 'Image', missing: 'missing' });
-    expect(html.match(/<img /g)).toHaveLength(29);
-    expect(html.match(/<aside>.*?</g)).toEqual(['<aside>Image · missing<']);
-    expect(html.length).toBeLessThan(10_000_000);
-  });
-});
 
 describe('a share from another app', () => {
   const storedNotes = async () =>
@@ -114,13 +49,68 @@ describe('a share from another app', () => {
     ]);
   });
 
+  const picture = (width: number) => fakeBytes({ format: 'png', width, height: 10 });
+  const storedWidths = async () =>
+    (await onPhoneNotebook((db) => db.all('SELECT width FROM attachments ORDER BY width'))).map(
+      ({ width }) => width,
+    );
+
+  it('on Android keeps every file, whatever its name and place, and leaves no copy behind', async () => {
+    const described = (width: number, fileName: string, filePath?: string) => ({
+      contentUri: phoneDisk.put('provider', String(width), picture(width)),
+      filePath: filePath ?? phoneDisk.pathOf(phoneDisk.put('cache', fileName, picture(width))),
+      fileName,
+      fileSize: '1000',
+      mimeType: 'image/png',
+    });
+    await launchApp();
+    const files = [
+      described(1, 'image.png'),
+      described(2, 'image.png'),
+      described(3, 'Invoice #7, 100% [paid].png'),
+      described(4, 'scan.png', '/storage/emulated/0/Documents/scan.png'),
+    ];
+    act(() => void sendIntent({ files, type: 'file' }));
+    await screen.findByText('Saved as a new note');
+    // The library puts a stray pair beside a single file.
+    act(() => void sendIntent({ files: [described(5, 'one.png'), ['type', 'file']] }));
+    await waitFor(() => expect(readdirSync(phoneDisk.folder('cache'))).toEqual([]));
+    expect(await storedWidths()).toEqual([1, 2, 3, 4, 5]);
+    expect(readdirSync(phoneDisk.folder('provider'))).toHaveLength(5);
+
+    act(() => void sendIntent({ text: 'https://example.com/soup', type: 'text', meta: { title: 'Soup' } }));
+    await screen.findByDisplayValue('Soup');
+  });
+
+  it('on Android is dropped before the library sees it, when the system only repeats it', async () => {
+    const { mods } = withoutReplayedShares({});
+    const prebuild = async (contents: string) =>
+      (await mods.android.mainActivity({ mods, modRequest: {}, modResults: { contents } })).modResults
+        .contents;
+    const activity = await prebuild(
+      'override fun onCreate(savedInstanceState: Bundle?) {\n super.onCreate(null)\n}',
+    );
+    expect(activity).toMatch(/savedInstanceState != null.*intent\.setType\(null\)\s+super\.onCreate\(null\)/);
+    expect(await prebuild(activity)).toBe(activity);
+  });
+
+  it("on iOS leaves nothing in the share extension's folder", async () => {
+    const folder = 'Shared/AppGroup/notes';
+    const path = fakeFile({ format: 'mov', width: 640, height: 360, seconds: 2, bytes: 4000 }, folder);
+    const thumbnail = phoneDisk.put(folder, 'frame.jpg', picture(1));
+    shareExtension.send({ files: [{ path, thumbnail, fileName: 'a.mov', mimeType: 'video/quicktime' }] });
+    render(<App />);
+    await waitFor(() => expect(readdirSync(phoneDisk.folder(folder))).toEqual([]));
+    await waitFor(() => expect(storedFiles().join()).not.toContain('.mov'));
+    expect(await storedWidths()).toEqual([640]);
+  });
+
   describe('with files', () => {
     const file = (name: string, mimeType: string, content: object) => ({
       uri: fakeFile(content),
       name,
       mimeType,
       sizeBytes: 1000,
-      isOwnCopy: false,
     });
     const save = async (db, ...files: object[]) => saveShare(db, { title: '', text: '', files });
 
@@ -149,6 +139,18 @@ describe('a share from another app', () => {
         { durationMs: 9000, height: 720 },
       ]);
       expect(files.every(({ uri }) => existsSync(phoneDisk.pathOf(uri)))).toBe(true);
+    });
+
+    it('compresses the other videos when one cannot be', async () => {
+      const db = await freshNotebook();
+      const clip = { format: 'mp4', width: 1920, height: 1080, seconds: 9, bytes: 4000 };
+      const receipt = await save(db, file('a', 'video/mp4', clip), file('b', 'video/mp4', clip));
+      jest.spyOn(Video, 'compress').mockRejectedValueOnce(new Error('No codec'));
+      await expect(receipt.compressVideos()).rejects.toMatchObject({ reason: 'compressionFailed' });
+      expect(await db.all('SELECT height FROM attachments ORDER BY 1')).toEqual([
+        { height: 720 },
+        { height: 1080 },
+      ]);
     });
 
     it.each([
