@@ -158,3 +158,15 @@ for (const phone of PHONES) {
     });
   });
 }
+
+test('dictated words come into view, though the keyboard is down', async ({ page, home, editor }) => {
+  const speech = await fakeSpeech(page);
+  await putNotebook(page, (db) => writeTextNote(db, 'Log', 'entry\n'.repeat(80).trim()));
+  await home.launch();
+  await home.rows.click();
+  await editor.more('Dictate');
+  await editor.answer('Continue');
+  await page.getByText('Listening…').waitFor();
+  await speech.hear('All is well.', true);
+  await expect(editor.body.getByText('All is well.')).toBeInViewport();
+});

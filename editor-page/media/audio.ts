@@ -18,6 +18,7 @@ export function audioFace({ facts, labels, removeButton, signal }: BlockSetting)
 
   const showPosition = (positionMs = Number(slider.value)): void => {
     slider.value = String(positionMs);
+    slider.style.setProperty('--played', `${(100 * positionMs) / (lengthMs || Infinity)}%`);
     slider.setAttribute('aria-valuetext', clockOf(positionMs));
     time.textContent = `${positionMs > 0 ? `${clockOf(Math.min(positionMs, lengthMs))} / ` : ''}${clockOf(lengthMs)}`;
   };

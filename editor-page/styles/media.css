@@ -162,7 +162,18 @@
   min-width: 0;
   height: 48px;
   margin: 0 0 0 8px;
-  accent-color: var(--primary);
+  background: linear-gradient(to right, var(--primary) var(--played), var(--outline) 0) center / 100% 3px
+    no-repeat;
+  appearance: none;
+}
+
+[data-look='audio'] input::-webkit-slider-thumb {
+  width: 16px;
+  height: 16px;
+  border-radius: 50%;
+  background: var(--primary);
+  box-shadow: none;
+  appearance: none;
 }
 
 [data-playing='true'] .play,

@@ -3,6 +3,7 @@ import type { Node } from '@tiptap/pm/model';
 import { Plugin, PluginKey, TextSelection, type Transaction } from '@tiptap/pm/state';
 import type { DictationCalls } from '../../src/document/bridge/textTools';
 import { attempt } from './attempt';
+import { keepInView } from './keepInView';
 
 /** The phrase that was written last, which the recognizer may still correct. */
 interface Phrase {
@@ -64,7 +65,10 @@ export function dictationCalls(editor: Editor): DictationCalls {
         .insertText(written, phrase.from, phrase.to)
         .setTime(phrase.time)
         .setMeta(phraseKey, { ...phrase, to: phrase.from + written.length, written });
-      return attempt(editor, change.scrollIntoView());
+      const obstacle = attempt(editor, change.scrollIntoView());
+      // ProseMirror scrolls only while it has the focus.
+      keepInView(editor.view, editor.view.state.selection.to);
+      return obstacle;
     },
   };
 }

@@ -3,8 +3,8 @@ import { Plugin, PluginKey } from '@tiptap/pm/state';
 import { Mapping } from '@tiptap/pm/transform';
 import { Decoration, DecorationSet } from '@tiptap/pm/view';
 import type { ReadingCalls } from '../../src/document/bridge/textTools';
-import { scroller } from '../look';
-import { reveal, textByPosition } from '../positions';
+import { textByPosition } from '../positions';
+import { keepInView } from './keepInView';
 
 const spokenKey = new PluginKey<DecorationSet>('spoken');
 
@@ -43,9 +43,7 @@ export function readingCalls(editor: Editor): ReadingCalls {
       const [from, to] = [edits.map(span[0]), edits.map(span[1], -1)];
       if (from >= to) return draw([]);
       draw([Decoration.inline(from, to, { nodeName: 'mark', class: 'spoken' })]);
-      const isInView =
-        view.coordsAtPos(from).top >= 0 && view.coordsAtPos(to).bottom <= scroller.clientHeight;
-      if (!isInView && !view.hasFocus()) reveal(view, from);
+      keepInView(view, from, to);
     },
   };
 }
