@@ -1,8 +1,9 @@
 import { contentAt, fakeFile, phoneMedia } from '../__tests__/support/phoneMedia';
 
-/** The size is the stored one, before any turn. */
+/** The size is the stored one, before any turn. iOS never answers for a file without video. */
 export async function getVideoMetaData(uri: string) {
   const { width, height, seconds } = contentAt(uri);
+  if (!width) return new Promise(() => undefined);
   return { width, height, duration: seconds };
 }
 

@@ -6,7 +6,7 @@ export const mlKit = { textByScript: {} as Record<string, string> };
 
 export default {
   recognize: async (uri: string, script = 'Latin') => {
-    if (!/^file:.*\.jpg$/.test(uri) || !existsSync(phoneDisk.pathOf(uri)))
+    if (!/^file:.*\.jpe?g$/.test(uri) || !existsSync(phoneDisk.pathOf(uri)))
       throw new Error('Text recognition failed');
     return { text: mlKit.textByScript[script] ?? '', blocks: [] };
   },

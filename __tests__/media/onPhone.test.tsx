@@ -128,6 +128,8 @@ describe('a video', () => {
     await waitFor(() => expect(screen.getByLabelText('Record')).toBeEnabled());
     const record = screen.getByLabelText('Record');
     act(() => [1, 2].forEach(() => fireEvent.press(record)));
+    // A slower second tap would land on Stop.
+    expect(await screen.findByLabelText('Stop')).toBeDisabled();
     await until(() => camera.recording);
   }
 

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { File } from 'expo-file-system';
 import { heldImages } from 'expo-image-manipulator';
 import fc from 'fast-check';
@@ -151,6 +151,17 @@ describe('a video', () => {
     expect(storedFiles()).toEqual([video.localUri, video.thumbnailUri].sort());
   });
 
+  it('leaves no frame in the cache', async () => {
+    await takeVideo();
+    expect(readdirSync(phoneDisk.folder('cache'))).toEqual([]);
+  });
+
+  it('is kept when the phone never answers what it holds', async () => {
+    phoneMedia.makesThumbnails = false;
+    const video = await takeVideo({ format: 'webm' });
+    expect([video.durationMs, storedFiles()]).toEqual([null, [video.localUri]]);
+  });
+
   it('is kept when no thumbnail can be made', async () => {
     phoneMedia.makesThumbnails = false;
     const video = await takeVideo();
@@ -169,6 +180,17 @@ it('never reads an audio or video file itself', async () => {
   const song = await takeInMedia({ uri, how: 'copy' }, { kind: 'audio', mimeType: 'audio/mpeg' });
   expect(song).toMatchObject({ durationMs: 90_000, localUri: expect.stringMatching(/\.mp3$/) });
   reads.forEach((read) => expect(read).not.toHaveBeenCalled());
+});
+
+it.each([
+  ['audio/vnd.wave', 'wav'],
+  ['audio/x-wav', 'wav'],
+  ['audio/mp4a-latm', 'm4a'],
+  ['audio/x-m4a', 'm4a'],
+  ['audio/ogg; codecs=opus', 'ogg'],
+])('%s is stored as .%s, which players go by', async (mimeType, extension) => {
+  const { localUri } = await takeInMedia({ base64: 'AAAA' }, { kind: 'audio', mimeType, durationMs: 1000 });
+  expect(localUri.split('.').at(-1)).toBe(extension);
 });
 
 describe('clean-up', () => {

@@ -1,20 +1,24 @@
+import { readdirSync } from 'node:fs';
 import { network } from '@react-native-community/netinfo';
 import { mlKit } from '@react-native-ml-kit/text-recognition';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { shareExtension } from 'expo-share-intent';
-import { listNotes } from '../../src/db/noteReads';
+import { listNotes, readContent } from '../../src/db/noteReads';
 import { launchApp, onPhoneNotebook, tap } from '../support/app';
 import { block, doc, p } from '../support/bodies';
 import { openLabNote, pressButton, storedLabNote } from '../support/openNote';
+import { phoneDisk } from '../support/phoneDisk';
 import { fakeFile, phoneMedia, resetPhoneMedia } from '../support/phoneMedia';
 import { writeTextNote } from '../support/textNote';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
+const offerPage = () => (phoneMedia.picks = [fakeFile({ format: 'heic', width: 400, height: 300 })]);
+
 beforeEach(() => {
   resetPhoneMedia();
-  phoneMedia.picks = [fakeFile({ format: 'heic', width: 400, height: 300 })];
+  offerPage();
   mlKit.textByScript = { Latin: 'Total 12.40\nThank you' };
 });
 
@@ -43,7 +47,35 @@ it('acceptance check 5: OCR offline', async () => {
   await tap('Insert into note');
   await closed();
   expect((await storedLabNote()).plainText).toBe('Receipt\nTotal 12.48\nThank you');
+  expect(readdirSync(phoneDisk.folder('cache'))).toEqual([]);
 });
+
+it.each([
+  ['Insert into note', ['Receipt\nTotal 12.40\nThank you']],
+  ['New note', ['Receipt', 'Total 12.40\nThank you']],
+])(
+  '%s hands the text over once when the save fails, and the editor saves it on Retry',
+  async (choice, texts) => {
+    await openLabNote('Receipt');
+    await tap('Insert');
+    await tap('OCR text');
+    await pressButton('Gallery');
+    await result();
+    phoneDisk.beforeStatement = () => {
+      throw new Error('database or disk is full');
+    };
+    await tap(choice);
+    await closed();
+    await screen.findByText('Not saved');
+    phoneDisk.beforeStatement = () => undefined;
+    await pressButton('Retry');
+    await waitFor(() => expect(screen.queryAllByText('Not saved')).toHaveLength(0));
+    const stored = await onPhoneNotebook(async (db) =>
+      Promise.all((await listNotes(db)).map(({ id }) => readContent(db, id))),
+    );
+    expect(stored.map(({ plainText }) => plainText).sort()).toEqual(texts);
+  },
+);
 
 it('says when it finds no text, reads another script, copies, and makes a new note', async () => {
   mlKit.textByScript = { Chinese: '预算会议' };
@@ -52,6 +84,7 @@ it('says when it finds no text, reads another script, copies, and makes a new no
   expect(screen.queryByLabelText('Insert into note')).toBeNull();
   await tap(/^Script: Latin/);
   await tap('Chinese');
+  offerPage();
   await pressButton('Gallery');
   await pressButton('Copy');
   expect(setStringAsync).toHaveBeenCalledWith('预算会议');

@@ -59,7 +59,11 @@ test('a drawing is saved as a PNG, and reopens with its strokes after a relaunch
   expect(colours).toEqual([RED, WHITE, WHITE, BLACK, [153, 153, 153, 255]]);
 });
 
-test('a signature is a transparent PNG, shown on white in the dark theme', async ({ page, home, media }) => {
+test('a signature outlasts a closing tab and a double tap, as one transparent PNG on white', async ({
+  page,
+  home,
+  media,
+}) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await home.startNote();
   await media.paste({ 'text/plain': `Lease${'\nclause'.repeat(60)}` });
@@ -68,7 +72,9 @@ test('a signature is a transparent PNG, shown on white in the dark theme', async
   await media.press('Clear');
   await expect(media.button('Done')).toBeDisabled();
   await media.stroke([0.1, 0.6], [0.9, 0.6]);
-  await media.press('Done');
+  const [leaving] = await Promise.all([page.waitForEvent('dialog'), page.close({ runBeforeUnload: true })]);
+  await leaving.dismiss();
+  await media.button('Done').evaluate((done: HTMLElement) => [1, 2].forEach(() => done.click()));
   await expect(media.blocks).toBeInViewport({ ratio: 0.9 });
   await media.leave();
 
@@ -77,7 +83,8 @@ test('a signature is a transparent PNG, shown on white in the dark theme', async
   await media.blocks.scrollIntoViewIfNeeded();
   await media.shownPicture('Signature');
   await expect(media.blocks).toHaveCSS('background-color', 'rgb(255, 255, 255)');
-  const [file] = await mediaFiles(page);
+  const [file, ...others] = await mediaFiles(page);
+  expect(others).toEqual([]);
   expect(
     (
       await readPicture(page, file, [

@@ -1,7 +1,9 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { noop } from 'es-toolkit/function';
 import { useCallback, useEffect, useRef } from 'react';
 import { takeSoundTurn } from '../device/audio/turn';
 import { freeBytes } from '../device/files';
+import { watchAppExit } from '../device/lifecycle';
 import { LIMITS } from '../model/limits';
 import { Refusal } from '../model/refusal';
 import type { OuterRoutes } from '../navigation/routes';
@@ -42,10 +44,12 @@ export function useCaptureOpener(): (
 }
 
 /** For a screen that holds unsaved work. Returns the one way to close it: any other calls `onBack` instead. */
-export function useGuardedExit(onBack: () => void): () => void {
+export function useGuardedExit(onBack: () => void, hasUnsaved: () => boolean): () => void {
   const navigation = useNavigation();
   const hasLeft = useRef(false);
   useBackButton(onBack);
+  // A browser asks before it closes or reloads the tab.
+  useEffect(() => watchAppExit(noop, () => !hasLeft.current && hasUnsaved()));
   useEffect(() =>
     navigation.addListener('beforeRemove', (removal) => {
       if (hasLeft.current) return;

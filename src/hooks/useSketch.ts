@@ -12,7 +12,6 @@ import { parseSketch, type SHEETS, type Sketch } from '../model/sketch';
 import { mediaOfBlock, replaceMedia } from '../services/media/blocks';
 import { takeInMedia } from '../services/media/intake';
 import { useNotebook } from '../store/notebook';
-import { showFailure } from '../store/notices';
 import { MEDIA_GROUNDS } from '../theme/mediaColours';
 import { cacheKeys } from './cacheKeys';
 import { useMediaPlacer } from './useMediaAdding';
@@ -57,5 +56,5 @@ export function useSketchSaving(
     await replaceMedia(notebook, saved.row, media);
     await describeBlocks(notebook, [saved.row.id]);
   };
-  return useMutation<void, Error, Sketch>({ mutationFn: save, onSuccess, onError: showFailure });
+  return useMutation<void, Error, Sketch>({ mutationFn: save, onSuccess });
 }

@@ -9,6 +9,7 @@ import { takeInMedia, type MediaFacts } from '../services/media/intake';
 import { showFailure } from '../store/notices';
 import { askUser, useQuestion } from '../store/questions';
 import { useGuardedExit } from './useCaptureScreens';
+import { useLastStep } from './useLastStep';
 import { useMediaPlacer } from './useMediaAdding';
 
 type Recorded = MediaFacts & { uri: string };
@@ -35,7 +36,11 @@ interface Take {
 /** One recording's way from a recorder screen into its note. Only Discard loses it. */
 export function useTake(destination: Destination, recorder: Recorder): Take {
   const place = useMediaPlacer(destination);
-  const leave = useGuardedExit(() => back());
+  const leave: () => void = useGuardedExit(
+    () => back(),
+    () => stage === 'recording' || stage === 'keeping',
+  );
+  const finishWith = useLastStep();
   const isDiscarded = useRef(false);
   const takenIn = useRef<Media>(undefined);
   // Video, and on some phones audio, stops when the screen goes off.
@@ -48,18 +53,17 @@ export function useTake(destination: Destination, recorder: Recorder): Take {
   });
   const keeping = useMutation({
     mutationFn: async ({ uri, ...facts }: Recorded) => {
-      // A file that stays behind is swept up later.
-      if (isDiscarded.current) return discardFile(uri).then(leave, leave);
+      if (isDiscarded.current) return discardFile(uri).then(leave);
       const media = (takenIn.current ??= await takeInMedia({ uri, how: 'move' }, facts));
       return (await place(media)) ? refining.mutate(media) : leave();
     },
   });
   const recording = useMutation({
     mutationFn: () => recorder.record(),
-    onSuccess: (recorded) => {
+    onSuccess: (ended) => {
       // A limit may end the recording while "Discard?" is still being asked.
       useQuestion.getState().asked?.answer(false);
-      keeping.mutate(recorded);
+      keeping.mutate(ended);
     },
     onError: (failure) => {
       if (!isDiscarded.current) showFailure(failure);
@@ -67,7 +71,8 @@ export function useTake(destination: Destination, recorder: Recorder): Take {
     },
   });
 
-  const finish = (): void => (recording.data ? keeping.mutate(recording.data) : recorder.stop());
+  const { data: recorded } = recording;
+  const finish = (): void => (recorded ? finishWith(() => keeping.mutateAsync(recorded)) : recorder.stop());
   const discard = async (): Promise<void> => {
     isDiscarded.current = await askUser({
       title: i18n.t('recorder.discardQuestion'),
@@ -77,8 +82,8 @@ export function useTake(destination: Destination, recorder: Recorder): Take {
     if (isDiscarded.current) finish();
   };
 
-  const ended = refining.isIdle ? 'keeping' : 'refining';
-  const stage = recording.isIdle ? 'waiting' : recording.isPending ? 'recording' : ended;
+  const lateStage = refining.isIdle ? 'keeping' : 'refining';
+  const stage = recording.isIdle ? 'waiting' : recording.isPending ? 'recording' : lateStage;
   function back(): void {
     if (keeping.isError) void discard();
     else if (stage === 'recording') recorder.stop();

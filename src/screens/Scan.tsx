@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -7,15 +7,15 @@ import { ScreenFrame, TitleBar } from '../components/ScreenFrame';
 import { NoteChooser } from '../components/textTools/NoteChooser';
 import { ScanForm } from '../components/textTools/ScanForm';
 import { WordButton } from '../components/WordButton';
-import { docOf, paragraphsOf } from '../document/nodes';
 import { useGuardedExit } from '../hooks/useCaptureScreens';
+import { useLastStep } from '../hooks/useLastStep';
 import { usePreferences } from '../hooks/usePreferences';
 import { useScan } from '../hooks/useScan';
 import type { OuterScreen } from '../navigation/routes';
 import { CAN_SCAN } from '../services/scan';
+import { insertText, startNoteWith } from '../services/text/delivery';
 import { copyText } from '../store/clipboard';
 import { useNotebook } from '../store/notebook';
-import { showFailure } from '../store/notices';
 
 export default function Scan({ route: { params } }: OuterScreen<'Scan'>): ReactNode {
   const { t } = useTranslation();
@@ -24,37 +24,23 @@ export default function Scan({ route: { params } }: OuterScreen<'Scan'>): ReactN
   const progress = useScan();
   const { text } = progress;
   const [isChoosingNote, setChoosingNote] = useState(false);
-  const isDelivered = useRef(false);
+  const finishWith = useLastStep();
 
   const goBack = async (): Promise<void> => {
     if (isChoosingNote) setChoosingNote(false);
     else if (await progress.mayDropText()) close();
   };
-  const close = useGuardedExit(goBack);
+  const close = useGuardedExit(goBack, () => text !== '');
 
   /** The screen, and its text, stay until a note has taken it. */
-  const deliver = (toNote: () => Promise<void>): void => {
-    if (isDelivered.current) return;
-    isDelivered.current = true;
-    toNote().then(close, (failure: unknown) => {
-      isDelivered.current = false;
-      showFailure(failure);
-    });
-  };
-  const insert = (): Promise<void> => editor.insert(paragraphsOf(text));
-  const openAndInsert = async (noteId: string): Promise<void> => {
-    await editor.open(noteId);
-    // After one round trip the session knows whether the note is read-only.
-    await editor.page.call('settle', { dropsFocus: false });
-    await insert();
-  };
+  const deliver = (toNote: () => Promise<void>): void => finishWith(() => toNote().then(close));
+  const insert = (noteId?: string): void => deliver(() => insertText(editor, text, noteId));
   const startNote = (): Promise<void> => {
     const { folderId = defaultFolderId } = params.into === 'newNote' ? params : {};
-    return editor.openNew({ body: docOf(paragraphsOf(text)), folderId });
+    return startNoteWith(editor, text, folderId);
   };
 
-  if (isChoosingNote)
-    return <NoteChooser onChoose={(id) => deliver(() => openAndInsert(id))} onBack={goBack} />;
+  if (isChoosingNote) return <NoteChooser onChoose={insert} onBack={goBack} />;
   return (
     <ScreenFrame ground="surface">
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
@@ -71,7 +57,7 @@ export default function Scan({ route: { params } }: OuterScreen<'Scan'>): ReactN
             <WordButton
               mode="contained"
               label={t('scan.insert')}
-              onPress={() => (params.into === 'openNote' ? deliver(insert) : setChoosingNote(true))}
+              onPress={() => (params.into === 'openNote' ? insert() : setChoosingNote(true))}
             />
           </View>
         )}

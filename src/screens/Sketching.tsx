@@ -9,6 +9,7 @@ import { RoundButton } from '../components/RoundButton';
 import { ScreenFrame, TitleBar } from '../components/ScreenFrame';
 import { WordButton } from '../components/WordButton';
 import { useGuardedExit } from '../hooks/useCaptureScreens';
+import { useLastStep } from '../hooks/useLastStep';
 import { useSavedDrawing, useSketchSaving, type SketchJob } from '../hooks/useSketch';
 import { explainFailure } from '../i18n/failures';
 import {
@@ -47,8 +48,9 @@ function Board(job: SketchJob): ReactNode {
     };
     if (!saving.isPending && (!isWorthSaving || (await askUser(question)))) leave();
   };
-  const leave = useGuardedExit(back);
+  const leave = useGuardedExit(back, () => isWorthSaving);
   const saving = useSketchSaving(job, leave);
+  const finishWith = useLastStep();
 
   const isDrawing = job.kind === 'drawing';
   const clear = {
@@ -79,7 +81,7 @@ function Board(job: SketchJob): ReactNode {
         <WordButton
           label={t(isDrawing ? 'common.save' : 'common.done')}
           disabled={!isWorthSaving || saving.isPending || saving.isSuccess}
-          onPress={() => saving.mutate(sketch)}
+          onPress={() => finishWith(() => saving.mutateAsync(sketch))}
         />
       </TitleBar>
       <View style={[styles.desk, { backgroundColor: palette.background }]}>

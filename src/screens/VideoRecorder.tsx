@@ -8,6 +8,7 @@ import { RecorderButton, RecorderButtons, UnkeptRecording } from '../components/
 import { Viewfinder } from '../components/media/Viewfinder';
 import type { Camcorder } from '../components/media/Viewfinder/contract';
 import { ScreenFrame, TitleBar } from '../components/ScreenFrame';
+import { useLagging } from '../hooks/useLagging';
 import { useTake } from '../hooks/useTake';
 import { LIMITS } from '../model/limits';
 import { clockOf } from '../model/media';
@@ -20,6 +21,8 @@ import { MEDIA_GROUNDS } from '../theme/mediaColours';
 import { usePalette } from '../theme/themes';
 
 const TICK_MS = 250;
+/** Stop takes Record's place, where the second half of a double tap would land on it. */
+const DOUBLE_TAP_MS = 500;
 
 function Stopwatch({ isRunning }: { isRunning: boolean }): ReactNode {
   const color = usePalette()[isRunning ? 'error' : 'onSurfaceVariant'];
@@ -74,6 +77,7 @@ export default function VideoRecorder({ route }: OuterScreen<'VideoRecorder'>): 
   };
 
   const isRecording = stage === 'recording';
+  const isJustStarted = !useLagging(isRecording, DOUBLE_TAP_MS) && isRecording;
   const isFilming = isRecording || stage === 'waiting';
   return (
     <ScreenFrame>
@@ -90,7 +94,7 @@ export default function VideoRecorder({ route }: OuterScreen<'VideoRecorder'>): 
               isMain
               icon={isRecording ? 'stop' : 'record'}
               label={t(isRecording ? 'recorder.stop' : 'recorder.record')}
-              disabled={!isReady}
+              disabled={!isReady || isJustStarted}
               onPress={isRecording ? back : startOnce}
             />
           </RecorderButtons>

@@ -1,13 +1,13 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { SourceText } from '../../document/bridge/textTools';
+import { useLastStep } from '../../hooks/useLastStep';
 import { explainFailure } from '../../i18n/failures';
 import { LIMITS } from '../../model/limits';
 import { copyText } from '../../store/clipboard';
-import { showFailure } from '../../store/notices';
 import { usePalette } from '../../theme/themes';
 import { useAnnouncement } from '../access';
 import { BottomSheet } from '../BottomSheet';
@@ -64,25 +64,19 @@ export function ServiceSheet({
 }: ServiceSheetProps): ReactNode {
   const { t } = useTranslation();
   const { data: lines, error, isPending } = request;
-  const isApplying = useRef(false);
+  const finishWith = useLastStep();
   useAnnouncement(lines && resultLabel);
 
-  const choose = async ({ apply }: ResultUse): Promise<void> => {
-    if (!lines || isApplying.current) return;
-    isApplying.current = true;
-    await apply(lines).then(onClose, showFailure);
-    isApplying.current = false;
-  };
-  const result = lines?.map((line) => (isList ? `${BULLET} ${line}` : line)).join('\n');
-  const buttons = result ? (
+  const bulleted = (line: string): string => (isList ? `${BULLET} ${line}` : line);
+  const buttons = lines ? (
     <>
-      <WordButton label={t('common.copy')} onPress={() => copyText(result)} />
+      <WordButton label={t('common.copy')} onPress={() => copyText(lines.map(bulleted).join('\n'))} />
       {uses.map((use) => (
         <WordButton
           key={use.label}
           mode={use === uses.at(-1) ? 'contained' : 'text'}
           label={use.label}
-          onPress={() => choose(use)}
+          onPress={() => finishWith(() => use.apply(lines).then(onClose))}
         />
       ))}
     </>

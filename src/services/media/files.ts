@@ -10,8 +10,13 @@ const RECORDER_FOLDERS = ['Audio', 'ExpoAudio'];
 const EXTENSIONS: Record<string, string> = {
   'image/jpeg': 'jpg',
   'audio/mp4': 'm4a',
+  'audio/mp4a-latm': 'm4a',
   'audio/mpeg': 'mp3',
+  'audio/vnd.wave': 'wav',
+  'audio/wave': 'wav',
   'video/quicktime': 'mov',
+  'video/x-matroska': 'mkv',
+  'video/x-msvideo': 'avi',
 };
 
 /** Their rows may be still to come, so no sweep takes them. */
@@ -56,9 +61,11 @@ export async function sweepStrayFiles(sql: Sql): Promise<void> {
   );
 }
 
-/** Removes a recording that the user does not want. */
+/** Removes a temporary file of the app's own. One that cannot be removed is left to the sweep, or to the system. */
 export async function discardFile(uri: string): Promise<void> {
   const path = `discarded-${newId()}`;
-  await cache.takeIn(uri, path, 'move');
-  await cache.remove(path);
+  await cache
+    .takeIn(uri, path, 'move')
+    .then(() => cache.remove(path))
+    .catch(() => undefined);
 }

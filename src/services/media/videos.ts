@@ -3,7 +3,7 @@ import type { Sql } from '../../db/driver/contract';
 import { documents, freeBytes } from '../../device/files';
 import { longestSide, longestSideAt720p, shrunkTo, type Media } from '../../model/media';
 import { Refusal } from '../../model/refusal';
-import { makingFiles, removeUnusedFiles, type NameFile } from './files';
+import { discardFile, makingFiles, removeUnusedFiles, type NameFile } from './files';
 import { storePreview } from './pictures';
 
 /** A compressed copy that is shorter than its original by more than this has lost part of it. */
@@ -21,8 +21,10 @@ export async function roomForClip(): Promise<number> {
 export async function inspectVideo(path: string): Promise<Partial<Media>> {
   const { clips } = await import('../../device/clips');
   const uri = await documents.address(path);
-  const storeThumbnail = async (nameFile: NameFile): Promise<Partial<Media>> =>
-    storePreview(await clips.firstFrame(uri), nameFile);
+  const storeThumbnail = async (nameFile: NameFile): Promise<Partial<Media>> => {
+    const frame = await clips.firstFrame(uri);
+    return storePreview(frame, nameFile).finally(() => discardFile(frame));
+  };
   // The thumbnail's size comes last, because it is the upright one.
   return {
     ...(await clips.measure(uri).catch(() => null)),
