@@ -18,6 +18,12 @@ const FAR_AHEAD = '2099-01-01T09:00';
 
 const untilPending = (count: number) => waitFor(() => expect(system.pending.size).toBe(count));
 
+/** For a button whose work starts to show before the test's next wait. */
+async function tapAndSettle(label: string) {
+  const button = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(button));
+}
+
 async function pick(label: string, moment: Date) {
   await tap(label);
   fireEvent(screen.getByTestId('date-picker'), 'valueChange', {}, moment);
@@ -36,7 +42,7 @@ it('acceptance check 7: reminder fires', async () => {
   const inTwoMinutes = new Date(Date.now() + 120_000);
   await pick('Date', inTwoMinutes);
   await pick('Time', inTwoMinutes);
-  await tap('Save');
+  await tapAndSettle('Save');
   await untilPending(1);
   await tap('Back');
   await screen.findByLabelText('Add');
@@ -78,7 +84,7 @@ it('shows the banner until notifications are allowed in settings, and then sets 
   await onPhoneNotebook((db) => writeRemindedNote(db, 'Dentist', FAR_AHEAD));
   await launchApp();
   await screen.findByText(BANNER);
-  await tap('Turn on');
+  await tapAndSettle('Turn on');
   await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
 
   system.permission = 'granted';
@@ -105,7 +111,7 @@ it('says when the system refuses an alarm, and can try again', async () => {
   await onPhoneNotebook((db) => writeRemindedNote(db, 'Dentist', FAR_AHEAD));
   await launchApp();
   await screen.findByText(/Reminders could not be scheduled/);
-  await tap('Retry');
+  await tapAndSettle('Retry');
   await untilPending(1);
 });
 
@@ -122,7 +128,7 @@ it('renders only the ticked row of 1,000 again, and gives a drag its two nudges'
       .map(({ props }) => props);
   await screen.findByLabelText('Box 3');
   const before = rowProps();
-  await tap('Box 3');
+  await tapAndSettle('Box 3');
   await screen.findByText('1 of 1,000 done', { includeHiddenElements: true });
   expect(rowProps().flatMap((props, index) => (props === before[index] ? [] : index))).toEqual([3]);
 
