@@ -142,8 +142,10 @@ test('without results it leads to matches in Trash, or says how words match', as
   await search.query.fill('locker');
   await search.press('1 match in Trash');
   await search.press('Restore');
-  await page.keyboard.press('Escape');
+  await page.goBack();
   await expect(search.titles).toHaveText(['Locker code']);
+  await page.goBack();
+  await expect(home.button('Add')).toBeVisible();
 });
 
 test('a result opens at its match, steps through the others, and never saves a mark', async ({

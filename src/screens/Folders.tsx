@@ -16,8 +16,8 @@ import { askUser } from '../store/questions';
 
 export function Folders({ navigation }: InnerScreen<'Folders'>): ReactNode {
   const { t } = useTranslation();
-  const folders = useFolders();
   const removal = useFolderRemoval();
+  const folders = useFolders()?.filter(({ id }) => !removal.isPending || id !== removal.variables);
   const [tapped, setTapped] = useState<Folder>();
   const [form, setForm] = useState<{ folder?: Folder; takesFocus?: boolean }>();
 

@@ -25,6 +25,9 @@ export function Home({ navigation }: InnerScreen<'Home'>): ReactNode {
   const notes = useHomeNotes(folderId);
   const openNote = useNoteOpener();
   const [heldId, setHeldId] = useState<string>();
+  // A note that has just been made would seem lost if the list stayed scrolled down.
+  const [openedAt] = useState(Date.now);
+  const lastMadeAt = notes.items?.reduce((last, { createdAt }) => Math.max(last, createdAt), openedAt);
 
   const firstUnpinned = notes.items?.findIndex(({ pinned }) => !pinned);
   const renderRow = useCallback<ListRenderItem<NoteSummary>>(
@@ -66,7 +69,12 @@ export function Home({ navigation }: InnerScreen<'Home'>): ReactNode {
       />
       <SilenceBanner />
       <FolderChips folders={folders ?? []} chosen={folderId} onChoose={setChip} />
-      <PagedList pages={notes} subject={folderId} renderItem={renderRow} whenEmpty={whenEmpty} />
+      <PagedList
+        pages={notes}
+        subject={`${folderId} ${lastMadeAt}`}
+        renderItem={renderRow}
+        whenEmpty={whenEmpty}
+      />
       <NewNoteMenu folderId={folderId} />
       <NoteActions note={notes.items?.find(({ id }) => id === heldId)} onClose={() => setHeldId(undefined)} />
     </>
