@@ -58,8 +58,9 @@ export class HomeView extends AnyView {
     const seen = new Set<string>();
     await this.page.mouse.move(200, 400);
     await expect(async () => {
-      for (const title of await this.titlesInOrder()) seen.add(title);
-      await this.row([...seen].at(-1)!).evaluateAll(([row]) => row?.scrollIntoView());
+      const titles = await this.titlesInOrder();
+      for (const title of titles) seen.add(title);
+      await this.row(titles.at(-1)!).evaluateAll(([row]) => row?.scrollIntoView());
       expect(seen).toContain(lastTitle);
     }).toPass({ intervals: [50], timeout: 60_000 });
     return [...seen];
