@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { askUser } from '../store/questions';
+import { askToDiscard } from '../store/questions';
 import { BottomSheet } from './BottomSheet';
 import { WordButton } from './WordButton';
 
@@ -27,12 +27,7 @@ export function FormSheet({
 }: FormSheetProps): ReactNode {
   const { t } = useTranslation();
   const dismiss = async (): Promise<void> => {
-    const question = {
-      title: t('common.discardQuestion'),
-      hint: t('common.discardHint'),
-      action: t('common.discard'),
-    };
-    if (!isEdited || (await askUser(question))) onClose();
+    if (!isEdited || (await askToDiscard())) onClose();
   };
   const buttons = (
     <>

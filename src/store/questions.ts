@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { i18n } from '../i18n';
 
 export interface Question {
   title: string;
@@ -25,4 +26,8 @@ export function askUser(question: Question): Promise<boolean> {
     };
     useQuestion.setState({ asked: { ...question, answer } });
   });
+}
+
+export function askToDiscard(hint: string = i18n.t('common.discardHint')): Promise<boolean> {
+  return askUser({ title: i18n.t('common.discardQuestion'), hint, action: i18n.t('common.discard') });
 }

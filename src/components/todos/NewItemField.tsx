@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useItemAdding } from '../../hooks/useTodos';
 import { explainFailure } from '../../i18n/failures';
-import { askUser } from '../../store/questions';
+import { askToDiscard } from '../../store/questions';
 import { usePalette } from '../../theme/themes';
 import { INTER } from '../../theme/typography';
 import { RoundButton } from '../RoundButton';
@@ -21,12 +21,7 @@ export function NewItemField({ listId, onAdded }: { listId: string; onAdded: () 
   const [failure, setFailure] = useState<string>();
 
   usePreventRemove(text.trim() !== '', async ({ data }) => {
-    const question = {
-      title: t('common.discardQuestion'),
-      hint: t('common.discardHint'),
-      action: t('common.discard'),
-    };
-    if (await askUser(question)) navigation.dispatch(data.action);
+    if (await askToDiscard()) navigation.dispatch(data.action);
   });
 
   const type = (typed: string): void => {
