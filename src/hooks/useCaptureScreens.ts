@@ -1,9 +1,8 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { noop } from 'es-toolkit/function';
 import { useCallback, useEffect, useRef } from 'react';
 import { takeSoundTurn } from '../device/audio/turn';
 import { freeBytes } from '../device/files';
-import { watchAppExit } from '../device/lifecycle';
+import { askBeforeExit } from '../device/lifecycle';
 import { LIMITS } from '../model/limits';
 import { Refusal } from '../model/refusal';
 import type { OuterRoutes } from '../navigation/routes';
@@ -49,7 +48,7 @@ export function useGuardedExit(onBack: () => void, hasUnsaved: () => boolean): (
   const hasLeft = useRef(false);
   useBackButton(onBack);
   // A browser asks before it closes or reloads the tab.
-  useEffect(() => watchAppExit(noop, () => !hasLeft.current && hasUnsaved()));
+  useEffect(() => askBeforeExit(() => !hasLeft.current && hasUnsaved()));
   useEffect(() =>
     navigation.addListener('beforeRemove', (removal) => {
       if (hasLeft.current) return;

@@ -6,3 +6,6 @@ export type WatchAppExit = (save: () => void, unsaved: () => string | undefined)
 
 /** Hands over what the last run left behind, if anything. It is forgotten once `store` has resolved. */
 export type TakeLeftBehind = (store: (unsaved: string) => Promise<void>) => Promise<void>;
+
+/** Has a browser ask before it closes or reloads the tab. Returns a function that stops that. */
+export type AskBeforeExit = (hasUnsaved: () => boolean) => () => void;

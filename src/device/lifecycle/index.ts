@@ -1,5 +1,5 @@
 import { AppState, Platform } from 'react-native';
-import type { TakeLeftBehind, WatchAppExit } from './contract';
+import type { AskBeforeExit, TakeLeftBehind, WatchAppExit } from './contract';
 
 export const watchAppExit: WatchAppExit = (save) => {
   const subscriptions = [
@@ -12,3 +12,6 @@ export const watchAppExit: WatchAppExit = (save) => {
 
 /** A phone lets an app finish its write in the background. */
 export const takeLeftBehind: TakeLeftBehind = async () => undefined;
+
+/** A phone never asks before it stops an app. */
+export const askBeforeExit: AskBeforeExit = () => () => undefined;

@@ -1,4 +1,4 @@
-import type { TakeLeftBehind, WatchAppExit } from './contract';
+import type { AskBeforeExit, TakeLeftBehind, WatchAppExit } from './contract';
 
 const LEFT_BEHIND = 'unsavedNote';
 
@@ -27,4 +27,12 @@ export const takeLeftBehind: TakeLeftBehind = async (store) => {
   if (text === null) return;
   await store(text);
   localStorage.removeItem(LEFT_BEHIND);
+};
+
+export const askBeforeExit: AskBeforeExit = (hasUnsaved) => {
+  const ask = (event: Event): void => {
+    if (hasUnsaved()) event.preventDefault();
+  };
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
 };
