@@ -7,7 +7,7 @@ import { z } from 'zod';
 import type { Sql } from '../src/db/driver/contract';
 import { findNotes, type SearchCursor } from '../src/db/search/findNotes';
 import type { SearchHit } from '../src/search/request';
-import { checked } from '../src/services/backup/load';
+import { checked } from '../src/services/backup/checked';
 import { notebookFrom, readJson } from './lib/scratchNotebook';
 
 const optional = <Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> =>
