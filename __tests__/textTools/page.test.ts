@@ -171,6 +171,17 @@ describe('a dictated phrase', () => {
     expect(shape()).toBe('doc(paragraph("keep"), attachment)');
   });
 
+  it.each([
+    ['call Anna', 'call Anna at', 'call Anna at nine', 'call Ann at nine'],
+    ['明天开', '明天开回', '明天开会', '明天会'],
+  ])('%j is not written again after it was corrected by hand', async (first, second, third, expected) => {
+    await open(p());
+    await hear(1, first);
+    app.editor().commands.deleteRange({ from: first.length, to: first.length + 1 });
+    for (const text of [first, second, third]) await hear(1, text);
+    expect(app.editor().getText()).toBe(expected);
+  });
+
   it('never overwrites what was typed into it', async () => {
     await open(p());
     await hear(1, 'ab');

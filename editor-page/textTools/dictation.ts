@@ -13,6 +13,11 @@ interface Phrase {
   written: string;
   /** Given to each correction too, which makes the phrase one undo step. */
   time: number;
+  /** How many words the recognizer has given for it, and how many of those came before `from`. */
+  heardWords: number;
+  earlierWords: number;
+  /** No correction overwrites a phrase that the user has edited. Its later words go in at the cursor. */
+  isEdited?: boolean;
 }
 
 const phraseKey = new PluginKey<Phrase | null>('phrase');
@@ -25,25 +30,28 @@ const lastPhrase = new Plugin<Phrase | null>({
   },
 });
 
-/** Null once the user has edited the phrase, so that no correction overwrites what they typed. */
-function followed(phrase: Phrase, { mapping, doc }: Transaction): Phrase | null {
+function followed(phrase: Phrase, { mapping, doc }: Transaction): Phrase {
+  if (phrase.isEdited) return phrase;
   const [from, to] = [mapping.map(phrase.from), mapping.map(phrase.to, -1)];
   const isIntact = to - from === phrase.written.length && doc.textBetween(from, to) === phrase.written;
-  return isIntact ? { ...phrase, from, to } : null;
+  return isIntact ? { ...phrase, from, to } : { ...phrase, isEdited: true };
 }
 
 /** An empty phrase after the selection, in a new paragraph if the cursor is beside a media block. */
-function begun(number: number, change: Transaction): Phrase {
+function begun(number: number, earlierWords: number, change: Transaction): Phrase {
   const { $to } = change.selection;
   const isInText = $to.parent.isTextblock;
   if (!isInText) change.insert($to.pos, change.doc.type.schema.node('paragraph'));
   const from = isInText ? $to.pos : $to.pos + 1;
   change.setSelection(TextSelection.create(change.doc, from));
-  return { number, from, to: from, written: '', time: change.time };
+  return { number, from, to: from, written: '', time: change.time, heardWords: earlierWords, earlierWords };
 }
 
 /** Two characters that want a space between them. Chinese and Japanese never do. */
 const WORD_GAP = /^[^\s([“‘¿¡\u3000-\u9fff\uff00-\uffef][^\s.,;:!?)\]”’\u3000-\u9fff\uff00-\uffef]$/;
+
+/** In those two, each character counts as one. */
+const WORD = /[\u3000-\u9fff]|[^\s\u3000-\u9fff]+/g;
 
 function spacedOut(text: string, doc: Node, { from, to }: Phrase): string {
   const gap = (pair: string): string => (WORD_GAP.test(pair) ? ' ' : '');
@@ -59,12 +67,21 @@ export function dictationCalls(editor: Editor): DictationCalls {
       const { state } = editor.view;
       const change = state.tr;
       const last = phraseKey.getState(state);
-      const phrase = last?.number === number ? last : begun(number, change);
-      const written = spacedOut(text, change.doc, phrase);
+      const current = last?.number === number ? last : undefined;
+      const phrase = current && !current.isEdited ? current : begun(number, current?.heardWords ?? 0, change);
+      const words = [...text.matchAll(WORD)];
+      const firstWord = words[phrase.earlierWords];
+      if (!firstWord) return null;
+      const written = spacedOut(text.slice(firstWord.index), change.doc, phrase);
       change
         .insertText(written, phrase.from, phrase.to)
         .setTime(phrase.time)
-        .setMeta(phraseKey, { ...phrase, to: phrase.from + written.length, written });
+        .setMeta(phraseKey, {
+          ...phrase,
+          to: phrase.from + written.length,
+          written,
+          heardWords: words.length,
+        });
       const obstacle = attempt(editor, change.scrollIntoView());
       // ProseMirror scrolls only while it has the focus.
       keepInView(editor.view, editor.view.state.selection.to);
