@@ -2,11 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Script } from '../device/ocr/contract';
 import type { PictureSource } from '../device/picturePicker';
-import { i18n } from '../i18n';
 import { scanPicture } from '../services/scan';
 import { showFailure } from '../store/notices';
 import { choosePictures } from '../store/pictureChoice';
-import { askUser } from '../store/questions';
+import { askToDiscard } from '../store/questions';
 
 export interface ScanProgress {
   /** What the last picture held, or null before the first. */
@@ -24,13 +23,7 @@ export interface ScanProgress {
 export function useScan(): ScanProgress {
   const [found, setFound] = useState<string | null>(null);
   const [text, setText] = useState('');
-  const mayDropText = async (): Promise<boolean> =>
-    text === (found ?? '') ||
-    askUser({
-      title: i18n.t('common.discardQuestion'),
-      hint: i18n.t('common.discardHint'),
-      action: i18n.t('common.discard'),
-    });
+  const mayDropText = async (): Promise<boolean> => text === (found ?? '') || askToDiscard();
   const { mutate, isPending } = useMutation({
     mutationFn: async ({ source, script }: Parameters<ScanProgress['scan']>[0]) => {
       if (!(await mayDropText())) return;

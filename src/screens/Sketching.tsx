@@ -22,7 +22,7 @@ import {
   type Brush,
 } from '../model/sketch';
 import type { OuterRoutes, OuterScreen } from '../navigation/routes';
-import { askUser } from '../store/questions';
+import { askToDiscard } from '../store/questions';
 import { INKS } from '../theme/mediaColours';
 import { usePalette } from '../theme/themes';
 
@@ -41,12 +41,7 @@ function Board(job: SketchJob): ReactNode {
   const isWorthSaving = job.saved ? history.done > 0 : hasInk(sketch.strokes);
 
   const back = async (): Promise<void> => {
-    const question = {
-      title: t('common.discardQuestion'),
-      hint: t('drawing.discardHint'),
-      action: t('common.discard'),
-    };
-    if (!saving.isPending && (!isWorthSaving || (await askUser(question)))) leave();
+    if (!saving.isPending && (!isWorthSaving || (await askToDiscard(t('drawing.discardHint'))))) leave();
   };
   const leave = useGuardedExit(back, () => isWorthSaving);
   const saving = useSketchSaving(job, leave);
