@@ -10,12 +10,10 @@ const MOST_SCATTERED = 0.1;
 /** Few enough that a save never waits long behind one step. */
 const PAGES_PER_STEP = 100;
 
-export function tellFts5(
-  sql: Sql,
-  table: WordTable,
-  command: string,
-  value: number | null = null,
-): Promise<void> {
+const NO_MERGING = { automerge: 0, crisismerge: 1000 };
+const USUAL_MERGING = { automerge: 4, crisismerge: 16 };
+
+function tellFts5(sql: Sql, table: WordTable, command: string, value: number | null = null): Promise<void> {
   return sql.exec(`INSERT INTO ${table} (${table}, rank) VALUES ('${command}', ${value})`);
 }
 
@@ -55,4 +53,15 @@ export async function mergeSegments(db: Database): Promise<void> {
     let pages = -PAGES_PER_STEP;
     while (await mergeStep(db, table, pages).catch(stopUnlessDamaged)) pages = PAGES_PER_STEP;
   }
+}
+
+/** For filling the index: one merge at the end is quicker than many along the way, and leaves its fastest form. */
+export async function mergingOnce(tx: Sql, fill: () => Promise<void>): Promise<void> {
+  const tellAll = async (commands: Record<string, number | null>): Promise<void> => {
+    for (const table of WORD_TABLES)
+      for (const [command, value] of Object.entries(commands)) await tellFts5(tx, table, command, value);
+  };
+  await tellAll(NO_MERGING);
+  await fill();
+  await tellAll({ optimize: null, ...USUAL_MERGING });
 }

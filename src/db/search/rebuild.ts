@@ -1,7 +1,7 @@
 import type { Database, Sql } from '../driver/contract';
 import { writeEntries } from './entries';
-import { mergeSegments, tellFts5 } from './merging';
-import { CREATE_INDEX, INDEX_TABLES, INDEX_VERSION, WORD_TABLES } from './tables';
+import { mergeSegments, mergingOnce } from './merging';
+import { CREATE_INDEX, INDEX_TABLES, INDEX_VERSION } from './tables';
 import { giveUpIndex, isIndexDamage, isIndexUsable } from './upkeep';
 
 export interface IndexProgress {
@@ -16,9 +16,7 @@ interface BatchSize {
 
 /** Short enough that a save never waits long behind one. */
 const SMALL_BATCH: BatchSize = { notes: 100, bytes: 100_000 };
-const LARGE_BATCH: BatchSize = { notes: 1000, bytes: 4_000_000 };
-
-const USUAL_AUTOMERGE = 4;
+const LARGE_BATCH: BatchSize = { notes: 500, bytes: 500_000 };
 
 /** Makes an empty index in which every note is waiting, with slots in the order of their last edits. */
 async function startAfresh(tx: Sql): Promise<void> {
@@ -47,13 +45,9 @@ async function indexBatch(tx: Sql, { notes, bytes }: BatchSize, order: 'ASC' | '
 /** Indexes every note at once. It is the last step of an import, which runs `withoutIndex`. */
 export async function buildIndex(tx: Sql): Promise<void> {
   await startAfresh(tx);
-  // One merge at the end is quicker than many along the way, and leaves the index in its fastest form.
-  for (const table of WORD_TABLES) await tellFts5(tx, table, 'automerge', 0);
-  while ((await indexBatch(tx, LARGE_BATCH, 'ASC')) > 0);
-  for (const table of WORD_TABLES) {
-    await tellFts5(tx, table, 'optimize');
-    await tellFts5(tx, table, 'automerge', USUAL_AUTOMERGE);
-  }
+  await mergingOnce(tx, async () => {
+    while ((await indexBatch(tx, LARGE_BATCH, 'ASC')) > 0);
+  });
 }
 
 /** SQLite cannot drop a table that it cannot read. This takes the index out of the schema without reading it. */
