@@ -19,7 +19,7 @@ async function withTable(open: Open) {
 export const DRIVER_CONTRACT: Record<string, (open: Open) => Promise<void>> = {
   'returns text, numbers and null as they were bound': async (open) => {
     const db = await withTable(open);
-    const values = ["Łódź 预算 👩🏽‍🚀 '; --", '', '30', 1_799_280_000_000, -2.5, null];
+    const values = ["Łódź 预算 👩🏽‍🚀 '; --", '\ufeffmarked', '', '30', 1_799_280_000_000, -2.5, null];
     for (const value of values) same(await db.run('INSERT INTO trial VALUES (?)', [value]), 1);
     same(
       await db.all('SELECT value FROM trial'),

@@ -10,6 +10,9 @@ const SPARE_FILES = 6;
 // When sqlite-wasm cannot open its pool of files, for any reason, it deletes them. Nothing else here deletes any.
 FileSystemDirectoryHandle.prototype.removeEntry = async () => undefined;
 
+// Its decoders would drop a U+FEFF that begins a stored text.
+globalThis.TextDecoder = TextDecoder.bind(null, 'utf-8', { ignoreBOM: true });
+
 const sqlite = loadSqlite();
 
 /** Whether this tab got the storage, which it then holds until it closes. */
@@ -20,15 +23,6 @@ function claimStorage(): Promise<boolean> {
       .request('notebook', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, hold)
       .catch(() => resolve(false));
   });
-}
-
-/** sqlite-wasm calls a write that the browser refuses an I/O error, where a phone says that the disk is full. */
-function namingFullDisk<Result>(write: () => Result): Result {
-  try {
-    return write();
-  } catch (error) {
-    throw String(error).includes('SQLITE_IOERR:') ? new Error('database or disk is full') : error;
-  }
 }
 
 async function openPool(): Promise<SAHPoolUtil> {
@@ -52,8 +46,8 @@ async function open(name: string): Promise<Connection & ProxyMarked> {
   return proxy<Connection>({
     all: async <Row>(sql: string, params?: readonly SqlValue[]) =>
       db.selectObjects(sql, bound(params)) as Row[],
-    run: async (sql, params) => namingFullDisk(() => db.exec({ sql, bind: bound(params) })).changes(),
-    exec: async (script) => void namingFullDisk(() => db.exec(script)),
+    run: async (sql, params) => db.exec({ sql, bind: bound(params) }).changes(),
+    exec: async (script) => void db.exec(script),
     close: async () => db.close(),
   });
 }
