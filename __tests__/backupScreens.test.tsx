@@ -56,6 +56,19 @@ it('saves a backup in the picked folder, and then offers to share it', async () 
   expect(await shown(/^Last backup: /)).toBeVisible();
 });
 
+it('offers to leave out the videos when the picked folder is full', async () => {
+  await onPhoneNotebook(fillNotebook);
+  await openSettings();
+  phoneDisk.beforeChange = (action) => {
+    if (action === 'copy') throw new Error('ENOSPC');
+  };
+  await tap('Backup now');
+  await shown(/^Storage is full/);
+  phoneDisk.beforeChange = () => undefined;
+  await tap('Back up without videos');
+  expect(await shown('Videos were left out')).toBeVisible();
+});
+
 it('restores from the retry screen', async () => {
   await onPhoneNotebook(listNotes);
   phoneDisk.put('document/SQLite', 'notebook.db', '');

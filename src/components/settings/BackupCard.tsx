@@ -17,12 +17,14 @@ export function BackupCard(): ReactNode {
   const backup = useTransfer();
   const restore = useTransfer();
   const tasks = { whole: useBackupTask(), withoutVideos: useBackupTask(true), restore: useRestoreTask() };
-  const failure = backup.step?.kind === 'failed' && backup.step.failure;
+  const backupFailure = backup.step?.kind === 'failed' && backup.step.failure;
+  const restoreFailure = restore.step?.kind === 'failed' && restore.step.failure;
   const isTooLarge =
-    failure instanceof Refusal && ['backupTooLarge', 'backupNeedsRoom'].includes(failure.reason);
+    (backupFailure instanceof Refusal &&
+      ['backupTooLarge', 'backupNeedsRoom'].includes(backupFailure.reason)) ||
+    explainFailure(backupFailure) === t('refusals.storageFull');
   // A database can open and still be too damaged to take a restore.
-  const isDamaged =
-    restore.step?.kind === 'failed' && explainFailure(restore.step.failure) === t('refusals.databaseDamaged');
+  const isDamaged = explainFailure(restoreFailure) === t('refusals.databaseDamaged');
   return (
     <SettingsCard title={t('backup.title')}>
       <Explanation
