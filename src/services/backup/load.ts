@@ -9,8 +9,6 @@ import { checked, InvalidData } from './checked';
 import { ENTITY_SCHEMAS, LIST_NAMES, SETTINGS_SCHEMA, type BackupEntities, type ListName } from './entities';
 import { EntityChecker } from './entityChecker';
 
-export { checked };
-
 const BATCH_SIZE = 500;
 
 /**
