@@ -11,6 +11,9 @@ import { WordButton } from './WordButton';
 // Otherwise a note that moves to the top lands above the visible part.
 const FOLLOW_NO_ROW = { disabled: true };
 
+/** Each key of a search renders every drawn row. */
+const DRAWN_BEYOND_VIEW = 200;
+
 const idOf = ({ id }: { id: string }): string => id;
 
 interface PagedListProps<Item> {
@@ -54,6 +57,7 @@ export function PagedList<Item extends { id: string }>({
       keyExtractor={idOf}
       onEndReached={pages.loadMore}
       onEndReachedThreshold={1}
+      drawDistance={DRAWN_BEYOND_VIEW}
       maintainVisibleContentPosition={FOLLOW_NO_ROW}
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { countMatches } from '../db/search/countMatches';
 import { findNotes, type SearchCursor } from '../db/search/findNotes';
 import { hasSearchWords } from '../search/query';
@@ -37,7 +37,11 @@ export function useMatches(request: SearchRequest): Matches {
     items: useMemo(() => data?.pages.flatMap(({ hits }) => hits), [data]),
     answered: data?.pages[0]?.request,
     failure: error,
-    loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+    // A new function would render the list again at each key, before its answer is in.
+    loadMore: useCallback(
+      () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+      [hasNextPage, fetchNextPage],
+    ),
     retry: () => void refetch(),
   };
 }
