@@ -6,7 +6,7 @@ import { i18n } from '.';
 const KNOWN_CAUSES: [RegExp, ParseKeys][] = [
   [/disk is full|no space left|enough space|ENOSPC|quota/i, 'refusals.storageFull'],
   [/disk I\/O error/i, 'refusals.storageFailed'],
-  [/fetching of the wasm failed/i, 'refusals.partUnreachable'],
+  [/fetching of the wasm failed|Loading module .* failed/, 'refusals.partUnreachable'],
   [/malformed|not a database/i, 'refusals.databaseDamaged'],
 ];
 

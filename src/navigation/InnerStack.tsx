@@ -5,7 +5,6 @@ import { Platform } from 'react-native';
 import { BottomBar, type Section } from '../components/BottomBar';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { useBackButton } from '../hooks/useBackButton';
-import { useLagging } from '../hooks/useLagging';
 import { Folders } from '../screens/Folders';
 import { Home } from '../screens/Home';
 import { Search } from '../screens/Search';
@@ -13,15 +12,13 @@ import { Trash } from '../screens/Trash';
 import { useEditorState } from '../store/notebook';
 import { useMotionMs } from '../theme/motion';
 import type { InnerRoutes, InnerScreen } from './routes';
+import { useIsHomePainted } from './useIsHomePainted';
 
 const Calendar = lazy(() => import('../screens/Calendar'));
 const Plans = lazy(() => import('../screens/Plans'));
 const Settings = lazy(() => import('../screens/Settings'));
 const TodoList = lazy(() => import('../screens/TodoList'));
 const ReminderWatch = lazy(() => import('./ReminderWatch'));
-
-/** Time for Home to paint before the notification library loads. */
-const HOME_FIRST_MS = 50;
 
 const { Group, Navigator, Screen } = createNativeStackNavigator<InnerRoutes>();
 
@@ -54,7 +51,7 @@ function SectionFrame({
 }
 
 function Reminders(): ReactNode {
-  return <Suspense>{useLagging(true, HOME_FIRST_MS, false) && <ReminderWatch />}</Suspense>;
+  return <Suspense>{useIsHomePainted() && <ReminderWatch />}</Suspense>;
 }
 
 export const InnerStack = memo(function InnerStack(): ReactNode {

@@ -11,9 +11,7 @@ import { Editor } from '../screens/Editor';
 import { useIsEditorShown } from '../store/notebook';
 import { useMotionMs } from '../theme/motion';
 import { InnerStack } from './InnerStack';
-
-/** Time for Home to paint before the editor starts booting. */
-const HOME_FIRST_MS = 50;
+import { useIsHomePainted } from './useIsHomePainted';
 
 /**
  * The inner stack, and over it the one editor pane. The pane stays mounted so that its page stays booted:
@@ -24,7 +22,7 @@ export function Workspace(): ReactNode {
   const isCovered = useIsCovered();
   const motionMs = useMotionMs();
   const hasSlidIn = useLagging(isShown, motionMs) && isShown;
-  const isHomePainted = useLagging(true, HOME_FIRST_MS, false);
+  const isHomePainted = useIsHomePainted();
   useUpkeep();
   useIncomingShares();
   useEffect(() => (isShown ? () => void KeyboardController.dismiss() : undefined), [isShown]);

@@ -4,7 +4,7 @@ import { useFolders } from '../../hooks/useFolders';
 import { usePreferences, usePreferenceSaving } from '../../hooks/usePreferences';
 import { useRetentionChange } from '../../hooks/useRetention';
 import { TRASH_DAY_CHOICES } from '../../model/settings';
-import { ChoiceField } from '../textTools/ChoiceField';
+import { ChoiceField } from '../ChoiceField';
 import { SettingsCard } from './SettingsCard';
 
 export function NotesCard(): ReactNode {

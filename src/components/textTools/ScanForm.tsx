@@ -8,7 +8,7 @@ import { useAnnouncement } from '../access';
 import { EmptyNotice } from '../EmptyNotice';
 import { FormField } from '../FormField';
 import { WordButton } from '../WordButton';
-import { ChoiceField } from './ChoiceField';
+import { ChoiceField } from '../ChoiceField';
 
 const SOURCE_ICONS = { camera: 'camera-outline', gallery: 'image-outline' } as const;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePreferences, usePreferenceSaving } from '../../hooks/usePreferences';
 import { useVoices } from '../../hooks/useVoices';
 import { LIMITS } from '../../model/limits';
-import { ChoiceField } from './ChoiceField';
+import { ChoiceField } from '../ChoiceField';
 
 const RATES = [LIMITS.slowestSpeech, 0.75, 1, 1.25, 1.5, LIMITS.fastestSpeech];
 

@@ -9,7 +9,7 @@ import { edited, replaceKeepingCopy } from '../../services/text/results';
 import { TARGET_LANGUAGES, type TargetLanguage } from '../../services/text/TextService';
 import { useNotebook } from '../../store/notebook';
 import { showNotice } from '../../store/notices';
-import { ChoiceField } from './ChoiceField';
+import { ChoiceField } from '../ChoiceField';
 import { ServiceSheet, type SourceSheetProps } from './ServiceSheet';
 
 /** The last choice stays selected for as long as the app runs. */

@@ -11,11 +11,6 @@ export interface ChunkWriter {
   close(): Promise<void>;
 }
 
-export interface ListedFile {
-  /** From the area's root, as in `media/a.jpg`. */
-  path: string;
-}
-
 /**
  * One of the app's own folders. Paths are relative to it, since its place changes between app updates.
  * A call that makes a file also makes its folders and replaces what was there, though not in one step: to swap a
@@ -37,8 +32,8 @@ export interface FileArea {
   move(from: string, to: string): Promise<void>;
   /** Removes a file, or a folder with all that it holds. A missing one is no error. */
   remove(path: string): Promise<void>;
-  /** The files directly inside a folder; none when there is no such folder. */
-  list(folder: string): Promise<ListedFile[]>;
+  /** The paths of the files directly inside a folder, as in `media/a.jpg`; none when there is no such folder. */
+  list(folder: string): Promise<string[]>;
 }
 
 /** How much more the device can store, or null when it does not say. */

@@ -58,7 +58,7 @@ function areaAt(root: () => Directory): FileArea {
       const directory = new Directory(root(), folder);
       return (directory.exists ? directory.list() : [])
         .filter((entry) => entry instanceof File)
-        .map((file) => ({ path: `${folder}/${file.name}` }));
+        .map((file) => `${folder}/${file.name}`);
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { FileArea, FreeBytes, ListedFile } from './contract';
+import type { FileArea, FreeBytes } from './contract';
 
 /** Every browser with a private file system has `move`, which TypeScript's own types lack. */
 interface MovableHandle extends FileSystemFileHandle {
@@ -95,10 +95,10 @@ function areaAt(root: string): FileArea {
         .catch(nullIfMissing);
     },
     async list(folder) {
-      const files: ListedFile[] = [];
+      const files: string[] = [];
       const directory = await folderAt(folder.split('/')).catch(nullIfMissing);
       for await (const [name, entry] of directory ?? []) {
-        if (entry.kind === 'file') files.push({ path: `${folder}/${name}` });
+        if (entry.kind === 'file') files.push(`${folder}/${name}`);
       }
       return files;
     },

@@ -9,7 +9,7 @@ import { restore, type RestoreRequest } from './restore';
 
 /** The next start sweeps away media without a row. Copying, not moving, leaves the old notebook whole until then. */
 async function keepOtherMedia(restored: Sql, folder: string): Promise<void> {
-  const paths = (await documents.list('media')).map(({ path }) => path);
+  const paths = await documents.list('media');
   try {
     for (const path of await unusedPaths(restored, paths)) await documents.copy(path, `${folder}/${path}`);
   } catch (failure) {

@@ -54,11 +54,8 @@ export async function removeUnusedFiles(sql: Sql, paths: string[]): Promise<void
 /** Removes the files that a kill left without a row. Only for the app's start, when nothing is being recorded. */
 export async function sweepStrayFiles(sql: Sql): Promise<void> {
   const listings = await Promise.all([MEDIA_FOLDER, ...RECORDER_FOLDERS].map((name) => documents.list(name)));
-  const paths = listings.flat().map(({ path }) => path);
-  await removeUnusedFiles(
-    sql,
-    paths.filter((path) => !namedSinceLaunch.has(path)),
-  );
+  const paths = listings.flat().filter((path) => !namedSinceLaunch.has(path));
+  await removeUnusedFiles(sql, paths);
 }
 
 /** Removes a temporary file of the app's own. One that cannot be removed is left to the sweep, or to the system. */

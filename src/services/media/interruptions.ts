@@ -66,7 +66,7 @@ export async function finishPlacing(editing: Editing): Promise<boolean> {
     const [row] = await readAttachments(editing.db, [media.id]);
     return row?.removedAt !== null && (await documents.size(media.localUri)) !== null;
   };
-  for (const { path } of await documents.list(PLACING_MARKS)) {
+  for (const path of await documents.list(PLACING_MARKS)) {
     const placing = await readMark<Placing>(path);
     if (placing && (await isOwed(placing)) && !(await placeSurely(editing, placing))) return false;
     await documents.remove(path);

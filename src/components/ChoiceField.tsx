@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { usePalette } from '../../theme/themes';
-import { ChoiceSheet, type Choice } from '../ChoiceSheet';
-import { FieldFrame } from '../FormField';
-import { Glyph } from '../Glyph';
+import { usePalette } from '../theme/themes';
+import { ChoiceSheet, type Choice } from './ChoiceSheet';
+import { FieldFrame } from './FormField';
+import { Glyph } from './Glyph';
 
 interface ChoiceFieldProps<Value> {
   label: string;
