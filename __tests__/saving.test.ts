@@ -149,3 +149,14 @@ it('refuses a title past the limit instead of cutting it', async () => {
   expect(() => app.session.retitle('x'.repeat(501))).toThrow('titleTooLong');
   expect(app.session.draft?.content.title).toBe('Lab');
 });
+
+it('a page that boots late leaves the cursor in a title that is being typed', async () => {
+  const raiseKeyboard = jest.spyOn(app.session.page, 'raiseKeyboard');
+  app.session.page.restart();
+  await openNew();
+  app.session.retitle('Gro');
+  app.boot();
+  await settled();
+  expect(app.editor().isEditable).toBe(true);
+  expect(raiseKeyboard).not.toHaveBeenCalled();
+});

@@ -140,3 +140,26 @@ test('a match at the end of a long title opens in view', async ({ page, home, se
   await search.rows.click();
   await expect(page.getByTestId('editor-pane').getByTestId('match')).toBeInViewport({ ratio: 1 });
 });
+
+test('typed underscores and stars stay text', async ({ home, editor }) => {
+  await home.launch();
+  await home.startNote();
+  await editor.type('call __init__ on *.ts* files');
+  await expect(editor.body).toHaveText('call __init__ on *.ts* files');
+});
+
+test('a screen that cannot be loaded says so, and Back leads to the open note', async ({
+  page,
+  home,
+  editor,
+}) => {
+  await page.route('**/Sketching-*.js', (route) => route.abort());
+  await home.launch();
+  await home.startNote();
+  await editor.type('still here');
+  await editor.press('Insert');
+  await editor.choose('Drawing');
+  await expect(page.getByText('could not fetch this part of the app')).toBeVisible();
+  await editor.press('Back');
+  await expect(editor.body.getByText('still here')).toBeVisible();
+});
