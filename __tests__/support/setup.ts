@@ -20,4 +20,7 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+// Real SQLite and the real editor page answer in their own time, so updates do arrive outside `act`.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
 afterEach(() => phoneDisk.wipe());

@@ -1,6 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { sendIntent, shareExtension } from 'expo-share-intent';
+import { AppState } from 'react-native';
 import { Video } from 'react-native-compressor';
 import { App } from '../../App';
 import withoutReplayedShares from '../../plugins/withoutReplayedShares';
@@ -27,6 +28,23 @@ describe('a share from another app', () => {
     await tap('Back');
     await screen.findByText('https://example.com/soup');
     expect(await storedNotes()).toEqual([['Soup', 'https://example.com/soup']]);
+  });
+
+  it('is taken a second time only once the user has left the app', async () => {
+    const share = async () => {
+      shareExtension.send({ text: 'Milk' });
+      await act(() => new Promise(setImmediate));
+    };
+    jest.mocked(AppState.addEventListener).mockClear();
+    await launchApp();
+    await share();
+    await waitFor(() => expect(shareExtension.kept).toBeNull());
+    await share();
+    const listeners = jest.mocked(AppState.addEventListener).mock.calls;
+    listeners.forEach(([, listener]) => listener('background'));
+    await share();
+    await waitFor(() => expect(shareExtension.kept).toBeNull());
+    expect(await storedNotes()).toHaveLength(2);
   });
 
   it('during editing loses neither note, and one that cannot be taken gets a message', async () => {

@@ -1,13 +1,24 @@
 import { ShareIntentModule, useShareIntent } from 'expo-share-intent';
 import { useEffect, useRef, useState } from 'react';
+import { AppState, Platform } from 'react-native';
 import type { UseInbox } from './contract';
 import { removeCopiesOf, sharedFilesOf, type NativeShare } from './sharedFiles';
 
 /** By default a share is forgotten as soon as the app turns inactive. */
 const OPTIONS = { resetOnBackground: false };
 
-/** iOS repeats a share until it is reset, and a repeat may be on its way even then. */
-const LAST_REPEAT_MS = 1000;
+/**
+ * iOS repeats a share until it is reset, and a repeat may be on its way even then. To share the same thing on purpose,
+ * the user has to leave the app first.
+ */
+function whenRepeatsAreOver(forget: () => void): void {
+  if (Platform.OS !== 'ios' || AppState.currentState === 'background') return forget();
+  const watching = AppState.addEventListener('change', (state) => {
+    if (state === 'active') return;
+    watching.remove();
+    forget();
+  });
+}
 
 export const useInbox: UseInbox = (receive) => {
   const { shareIntent, error, resetShareIntent } = useShareIntent(OPTIONS);
@@ -34,7 +45,7 @@ export const useInbox: UseInbox = (receive) => {
     void latest.current.receive(share).finally(() => {
       latest.current.resetShareIntent();
       removeCopiesOf(native);
-      setTimeout(() => recent.delete(key), LAST_REPEAT_MS);
+      whenRepeatsAreOver(() => recent.delete(key));
     });
   }, [shareIntent, recent]);
 
