@@ -1,14 +1,18 @@
 import {
   BlendMode,
   createPicture,
+  ImageFormat,
   PaintStyle,
   Skia,
   StrokeCap,
   StrokeJoin,
+  type SkCanvas,
   type SkPaint,
   type SkPath,
   type SkPicture,
 } from '@shopify/react-native-skia';
+import type { Size } from '../model/media';
+import { Refusal } from '../model/refusal';
 import type { Brush, Sketch, Stroke, Tool } from '../model/sketch';
 
 const NIBS: Record<Tool, { spread: number; opacity: number }> = {
@@ -64,18 +68,35 @@ export function pictureOf(strokes: Stroke[]): SkPicture {
   return createPicture((canvas) => pictures.forEach((picture) => canvas.drawPicture(picture)));
 }
 
-/** A PNG in base64, on `paper` or else transparent. */
-export function pngOf({ width, height, strokes }: Sketch, paper?: string): string {
+function encoded({ width, height }: Size, format: ImageFormat, draw: (canvas: SkCanvas) => void): string {
   const surface = Skia.Surface.Make(width, height);
   if (!surface) throw new Error('There is no memory for the picture');
-  const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color('transparent'));
-  canvas.drawPicture(pictureOf(strokes));
-  // The paper goes in last and underneath, out of the eraser's reach.
-  if (paper) canvas.drawColor(Skia.Color(paper), BlendMode.DstOver);
+  draw(surface.getCanvas());
   const image = surface.makeImageSnapshot();
-  const png = image.encodeToBase64();
+  const base64 = image.encodeToBase64(format);
   image.dispose();
   surface.dispose();
-  return png;
+  return base64;
+}
+
+/** A PNG in base64, on `paper` or else transparent. */
+export function pngOf(sketch: Sketch, paper?: string): string {
+  return encoded(sketch, ImageFormat.PNG, (canvas) => {
+    canvas.clear(Skia.Color('transparent'));
+    canvas.drawPicture(pictureOf(sketch.strokes));
+    // The paper goes in last and underneath, out of the eraser's reach.
+    if (paper) canvas.drawColor(Skia.Color(paper), BlendMode.DstOver);
+  });
+}
+
+/** A PNG laid on `paper`, as a JPEG. Both are in base64. */
+export function jpegOf(png: string, paper: string): string {
+  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(png));
+  if (!image) throw new Refusal('pictureUnreadable');
+  const jpeg = encoded({ width: image.width(), height: image.height() }, ImageFormat.JPEG, (canvas) => {
+    canvas.clear(Skia.Color(paper));
+    canvas.drawImage(image, 0, 0);
+  });
+  image.dispose();
+  return jpeg;
 }
