@@ -100,6 +100,13 @@ describe('a share from another app', () => {
     await screen.findByDisplayValue('Soup');
   });
 
+  it('on Android says what to do with a .txt file, which the library does not pass on', async () => {
+    await launchApp();
+    act(() => void sendIntent({ text: null, type: 'text', meta: { title: null } }));
+    await screen.findByText(/For a \.txt file or other document, open it and copy its text/);
+    expect(await storedNotes()).toEqual([]);
+  });
+
   it('on Android is dropped before the library sees it, when the system only repeats it', async () => {
     const { mods } = withoutReplayedShares({});
     const prebuild = async (contents: string) =>
