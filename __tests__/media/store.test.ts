@@ -12,7 +12,7 @@ import { Draft } from '../../src/services/editor/draft';
 import { sweepStrayFiles } from '../../src/services/media/files';
 import { noteWithMedia, takeInMedia } from '../../src/services/media/intake';
 import { previewDataUri } from '../../src/services/media/pictures';
-import { compressVideo } from '../../src/services/media/videos';
+import { compressVideo, finishCompressing } from '../../src/services/media/videos';
 import { destroyAllTrash, purgeExpired } from '../../src/services/purge';
 import { freshNotebook } from '../support/notebook';
 import { phoneDisk } from '../support/phoneDisk';
@@ -149,6 +149,23 @@ describe('a video', () => {
     expect(await compressVideo(db, video).catch(({ reason }) => reason)).toBe(refusal);
     expect(await row()).toMatchObject(video);
     expect(storedFiles()).toEqual([video.localUri, video.thumbnailUri].sort());
+  });
+
+  it.each([
+    ['is compressed at the next start', 'works', 720],
+    ['is tried at one start only', 'fails', 1080],
+  ])('whose compression was killed %s', async (_outcome, compression, height) => {
+    const video = await takeVideo();
+    const { db, row } = await savedWith(video);
+    phoneMedia.compression = 'hangs';
+    await new Promise((onProgress) => void compressVideo(db, video, onProgress));
+    phoneMedia.compression = compression;
+    await finishCompressing(db);
+    phoneMedia.compression = 'works';
+    await finishCompressing(db);
+    expect(await row()).toMatchObject({ height });
+    expect(storedContent((await row()).localUri)).toMatchObject({ height });
+    expect(storedFiles()).toEqual((await mediaPaths(db)).sort());
   });
 
   it('leaves no frame in the cache', async () => {

@@ -10,6 +10,10 @@ export function readAttachments(sql: Sql, ids: string[]): Promise<Attachment[]> 
   return sql.all(`SELECT * FROM attachments WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
 }
 
+export function listVideos(sql: Sql): Promise<Attachment[]> {
+  return sql.all("SELECT * FROM attachments WHERE kind = 'video'");
+}
+
 async function pathsWhere(sql: Sql, condition: string, params: SqlValue[] = []): Promise<string[]> {
   const rows = await sql.all<Pick<Attachment, 'localUri' | 'thumbnailUri'>>(
     `SELECT localUri, thumbnailUri FROM attachments WHERE ${condition}`,

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { clearWorkspace } from '../services/backup/workspace';
 import { sweepStrayFiles } from '../services/media/files';
 import { finishPlacing, interruptedPick } from '../services/media/interruptions';
+import { finishCompressing } from '../services/media/videos';
 import { purgeExpired } from '../services/purge';
 import { useNotebook } from '../store/notebook';
 import { showFailure } from '../store/notices';
@@ -20,6 +21,7 @@ export function useUpkeep(): void {
       .then((isAllSaved) => (isAllSaved ? sweepStrayFiles(db) : undefined))
       .catch(showFailure);
     clearWorkspace().catch(showFailure);
+    finishCompressing(db).catch(showFailure);
     interruptedPick().then((pictures) => pictures && addPictures(pictures), showFailure);
     finder.mend().then(() => cache.invalidateQueries({ queryKey: cacheKeys.search }), showFailure);
   }, [db, editor, finder, cache, addPictures]);

@@ -1,4 +1,5 @@
-import { swapMediaFile, type MediaFile } from '../../db/attachmentTable';
+import { uniqBy } from 'es-toolkit/array';
+import { listVideos, swapMediaFile, type MediaFile } from '../../db/attachmentTable';
 import type { Sql } from '../../db/driver/contract';
 import { documents, freeBytes } from '../../device/files';
 import { longestSide, longestSideAt720p, shrunkTo, type Media } from '../../model/media';
@@ -11,6 +12,9 @@ const LENGTH_TOLERANCE_MS = 1000;
 
 /** Ten minutes take a fifth of this. Android reads the limit as a 32-bit number. */
 const LARGEST_CLIP_BYTES = 1_000_000_000;
+
+/** Holds an empty file for each compression under way, which a kill leaves behind. */
+const COMPRESSING_MARKS = 'compressing';
 
 /** How large a clip may grow, leaving room for its compressed copy and for the note. */
 export async function roomForClip(): Promise<number> {
@@ -61,8 +65,7 @@ async function swapForCompressed(
   return [localUri, video.localUri];
 }
 
-/** Compresses a video whose row is saved to at most 720p. After a failure or a kill, the note keeps the original. */
-export async function compressVideo(
+async function compressOrKeep(
   sql: Sql,
   video: Media,
   onProgress: (fraction: number) => void = () => undefined,
@@ -71,4 +74,26 @@ export async function compressVideo(
     () => Promise.reject(new Refusal('compressionFailed')),
   );
   await removeUnusedFiles(sql, paths);
+}
+
+/** Brings a video that is in a saved note down to 720p. After a failure or a kill, the note keeps the original. */
+export async function compressVideo(
+  sql: Sql,
+  video: Media,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  const mark = `${COMPRESSING_MARKS}/${video.id}`;
+  await documents.writeBytes(mark, new Uint8Array()).catch(() => undefined);
+  await compressOrKeep(sql, video, onProgress).finally(() => documents.remove(mark));
+}
+
+const isOver720p = ({ width, height }: Media): boolean =>
+  !!width && !!height && longestSide({ width, height }) > longestSideAt720p({ width, height });
+
+/** Compresses the videos that a kill left over 720p. It tries once, in case the compressor is what killed the app. */
+export async function finishCompressing(sql: Sql): Promise<void> {
+  if ((await documents.list(COMPRESSING_MARKS)).length === 0) return;
+  await documents.remove(COMPRESSING_MARKS);
+  const videos = uniqBy((await listVideos(sql)).filter(isOver720p), ({ localUri }) => localUri);
+  for (const video of videos) await compressOrKeep(sql, video).catch(() => undefined);
 }
