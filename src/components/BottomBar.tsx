@@ -7,7 +7,7 @@ import { usePalette } from '../theme/themes';
 import { TYPE_SCALE } from '../theme/typography';
 import { Glyph } from './Glyph';
 
-/** Without the home bar under it. */
+/** Not counting the system's home bar under it. */
 export const BOTTOM_BAR_HEIGHT = 64;
 
 const SECTIONS = [

@@ -25,7 +25,7 @@ export function writeFolder(
   });
 }
 
-/** It stops being the default folder. Its notes become Unfiled, and wait for `mendIndex`. */
+/** Its notes become Unfiled, as does the default folder if it was this one. Search catches up in `mendIndex`. */
 export function removeFolder(db: Database, id: string): Promise<void> {
   return db.transaction(async (tx) => {
     await indexLater(tx, 'SELECT id FROM notes WHERE folderId = ?', [id]);

@@ -25,7 +25,7 @@ async function sendPreview(editing: Editing, id: string): Promise<void> {
   editing.editor.page.tell('showPreview', preview);
 }
 
-/** Does for the page's media blocks what needs files or the database. */
+/** Answers the page's media blocks, which cannot reach files or the database themselves. */
 export function useMediaBlocks(): void {
   const notebook = useNotebook();
   const addPictures = usePictureAdding();

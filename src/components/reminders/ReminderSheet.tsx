@@ -19,7 +19,7 @@ import { PillChip } from '../PillChip';
 import { SheetRow } from '../SheetRow';
 
 interface ReminderSheetProps {
-  /** It must already be stored. */
+  /** The note or to-do item, which must already be in the database. */
   owner: ReminderOwner;
   onClose: () => void;
 }
