@@ -163,3 +163,18 @@ test('a screen that cannot be loaded says so, and Back leads to the open note', 
   await editor.press('Back');
   await expect(editor.body.getByText('still here')).toBeVisible();
 });
+
+test('Tab reaches the body of an open note, and passes a closed editor by', async ({
+  page,
+  home,
+  editor,
+}) => {
+  await home.launch();
+  await home.writeNote('Lab');
+  await page.getByRole('tab', { name: 'To-dos' }).press('Tab');
+  await expect(page.locator('iframe')).not.toBeFocused();
+  await home.row('Lab').click();
+  await expect(editor.title).toBeEditable();
+  await editor.title.press('Tab');
+  await editor.waitForCursor();
+});

@@ -47,6 +47,16 @@ export function WebView({ ref, ...props }: WebViewProps & { ref?: Ref<Handle> })
     return () => window.removeEventListener('message', relay);
   }, [onMessage]);
 
+  useEffect(() => {
+    // A hidden page can be given the cursor, but Tab must pass it by.
+    const skipIfHidden = ({ key }: KeyboardEvent): void => {
+      if (key === 'Tab' && frame.current)
+        frame.current.tabIndex = frame.current.closest('[aria-hidden=true]') ? -1 : 0;
+    };
+    window.addEventListener('keydown', skipIfHidden, true);
+    return () => window.removeEventListener('keydown', skipIfHidden, true);
+  }, []);
+
   const finishLoading = (): void => {
     handle.injectJavaScript(injectedJavaScript);
     onLoad?.({ nativeEvent: {} } as Parameters<typeof onLoad>[0]);
