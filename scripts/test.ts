@@ -3,6 +3,7 @@ import { installChromiumIfMissing } from './lib/chromium';
 import { generateAssets } from './lib/generated';
 import { checkPermissions } from './lib/permissions';
 import { checkPhoneBundles } from './lib/phoneBundles';
+import { installUnzipIfMissing } from './lib/programs';
 import { runCommand } from './lib/shell';
 
 const STEPS: Record<string, () => void> = {
@@ -21,6 +22,7 @@ const STEPS: Record<string, () => void> = {
 };
 
 const chosen = process.argv.slice(2);
+installUnzipIfMissing();
 generateAssets();
 for (const name of chosen.length > 0 ? chosen : Object.keys(STEPS)) {
   const step = STEPS[name];

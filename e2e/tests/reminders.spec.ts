@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { writeNote } from '../../src/db/noteWrites';
 import { expect, test } from '../fixtures/planning';
 import { MediaView } from '../pages/MediaView';
 
