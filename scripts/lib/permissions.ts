@@ -11,6 +11,8 @@ const ANDROID_PERMISSIONS = [
   'RECORD_AUDIO',
   'SCHEDULE_EXACT_ALARM',
   'VIBRATE',
+  // expo-image-picker refuses the camera without it before Android 10.
+  'WRITE_EXTERNAL_STORAGE',
 ];
 const IOS_PERMISSIONS = ['Camera', 'Microphone', 'PhotoLibrary', 'SpeechRecognition'];
 
