@@ -56,11 +56,19 @@ export class HomeView extends AnyView {
   /** Scrolls until a title shows, and returns every title that went by. */
   async scrollThrough(lastTitle: string) {
     const seen = new Set<string>();
-    await this.page.mouse.move(200, 400);
     await expect(async () => {
-      const titles = await this.titlesInOrder();
+      // Rows outside the view may be spares that the list has yet to reuse, so only those in view count.
+      const titles = await this.titles.evaluateAll(async (mounted) => {
+        const topOf = (title: Element) => title.getBoundingClientRect().top;
+        const inView = mounted.filter((title) => topOf(title) > 0 && topOf(title) < innerHeight);
+        const texts = inView
+          .sort((first, second) => topOf(first) - topOf(second))
+          .map((title) => title.textContent);
+        inView[Math.floor(inView.length / 2)]?.scrollIntoView();
+        for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+        return texts;
+      });
       for (const title of titles) seen.add(title);
-      await this.row(titles.at(-1)!).evaluateAll(([row]) => row?.scrollIntoView());
       expect(seen).toContain(lastTitle);
     }).toPass({ intervals: [50], timeout: 60_000 });
     return [...seen];
