@@ -1,3 +1,4 @@
+import { compact, partition } from 'es-toolkit/array';
 import type { Database } from '../../db/driver/contract';
 import { writeNote } from '../../db/noteWrites';
 import { readSettings } from '../../db/settingsTable';
@@ -9,6 +10,7 @@ import type { Media } from '../../model/media';
 import { Refusal } from '../../model/refusal';
 import { noteWithMedia, takeInMedia } from '../media/intake';
 import { compressVideo } from '../media/videos';
+import { isTextFile, readTextFile } from './textFile';
 
 export interface Receipt {
   noteId: string;
@@ -44,23 +46,41 @@ async function takeIn(file: SharedFile): Promise<Media> {
   return takeInMedia({ uri: file.uri, how: 'copy' }, { kind, mimeType });
 }
 
+/** Takes one file after another. One that fails is left out, but too much text refuses the whole share. */
+async function takeEach(
+  files: SharedFile[],
+  take: (file: SharedFile) => Promise<unknown>,
+): Promise<Receipt['leftOut']> {
+  const leftOut: Receipt['leftOut'] = [];
+  for (const file of files) {
+    try {
+      await take(file);
+    } catch (failure) {
+      if (failure instanceof Refusal && failure.reason === 'noteTooLong') throw failure;
+      leftOut.push({ name: file.name, failure });
+    }
+  }
+  return leftOut;
+}
+
+function joined(...parts: string[]): string {
+  const text = compact(parts.map((part) => part.replaceAll('\r\n', '\n').trimEnd())).join('\n');
+  if (text.length > LIMITS.noteCharacters) throw new Refusal('noteTooLong', { limit: LIMITS.noteCharacters });
+  return text;
+}
+
 /** Saves a share as a new note, without touching the open one. Rejects when none of it could be kept. */
 export async function saveShare(db: Database, share: IncomingShare): Promise<Receipt> {
   const isTitleShort = share.title.length <= LIMITS.titleCharacters;
   const title = isTitleShort ? share.title.replace(/\s+/g, ' ') : '';
-  const text = (isTitleShort ? share.text : `${share.title}\n${share.text}`).trimEnd();
-  if (text.length > LIMITS.noteCharacters) throw new Refusal('noteTooLong', { limit: LIMITS.noteCharacters });
-
+  let text = joined(isTitleShort ? '' : share.title, share.text);
   const media: Media[] = [];
-  const leftOut: Receipt['leftOut'] = [];
-  for (const file of share.files) {
-    try {
-      media.push(await takeIn(file));
-    } catch (failure) {
-      leftOut.push({ name: file.name, failure });
-    }
-  }
-  if (text === '' && media.length === 0) throw leftOut[0]?.failure ?? new Refusal('shareUnsupported');
+  const [textFiles, mediaFiles] = partition(share.files, isTextFile);
+  const leftOut = [
+    ...(await takeEach(textFiles, async (file) => (text = joined(text, await readTextFile(file))))),
+    ...(await takeEach(mediaFiles, async (file) => media.push(await takeIn(file)))),
+  ];
+  if (text === '' && media.length === 0) throw leftOut[0]?.failure ?? new Refusal('shareEmpty');
 
   const note = noteWithMedia(media, text === '' ? [] : paragraphsOf(text));
   await writeNote(db, { ...note, title, folderId: (await readSettings(db)).defaultFolderId }, Date.now());
