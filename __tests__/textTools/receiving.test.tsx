@@ -1,198 +1,170 @@
-import { existsSync, readdirSync } from 'node:fs';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
-import { sendIntent, shareExtension } from 'expo-share-intent';
-import { AppState } from 'react-native';
-import { Video } from 'react-native-compressor';
+import { readdirSync } from 'node:fs';
+import { act, render, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { forgetShares, shareOnAndroid, shareOnIos } from 'expo-share-intent';
+import { Platform } from 'react-native';
 import { App } from '../../App';
-import withoutReplayedShares from '../../plugins/withoutReplayedShares';
+import withEachShareOnce from '../../plugins/withEachShareOnce';
 import { listNotes, readContent } from '../../src/db/noteReads';
-import { saveShare } from '../../src/services/sharing/receive';
-import { launchApp, onPhoneNotebook, tap } from '../support/app';
-import { freshNotebook } from '../support/notebook';
+import { useInbox } from '../../src/device/inbox';
+import { hideNotice } from '../../src/store/notices';
+import { launchApp, loadedEditor, onPhoneNotebook } from '../support/app';
 import { openLabNote } from '../support/openNote';
 import { phoneDisk } from '../support/phoneDisk';
-import { fakeBytes, fakeFile, storedFiles } from '../support/phoneMedia';
+import { fakeBytes, storedFiles } from '../support/phoneMedia';
 
-const PHOTO = { format: 'jpeg', width: 4000, height: 3000 };
+const picture = (width: number, fileName = 'image.png') => ({
+  fileName,
+  mimeType: 'image/png',
+  content: fakeBytes({ format: 'png', width, height: 10 }),
+});
+const textFile = (content: string | Uint8Array) => ({ fileName: 'a.txt', mimeType: 'text/plain', content });
 
-describe('a share from another app', () => {
-  const storedNotes = async () =>
-    (await onPhoneNotebook(listNotes)).map(({ shownTitle, snippet }) => [shownTitle, snippet]);
-
-  it('at a cold start becomes one note, though iOS repeats it', async () => {
-    shareExtension.send({ weburls: [{ url: 'https://example.com/soup', meta: '{"title":"Soup"}' }] });
-    phoneDisk.beforeStatement = () => shareExtension.repeat();
-    render(<App />);
-    await screen.findByDisplayValue('Soup');
-    await waitFor(() => expect(shareExtension.kept).toBeNull());
-    await tap('Back');
-    await screen.findByText('https://example.com/soup');
-    expect(await storedNotes()).toEqual([['Soup', 'https://example.com/soup']]);
+const storedNotes = () =>
+  onPhoneNotebook(async (db) => {
+    const notes = await Promise.all((await listNotes(db)).map(({ id }) => readContent(db, id)));
+    return notes.map(({ title, plainText }) => [title, plainText]).sort();
   });
+const storedWidths = async () =>
+  (await onPhoneNotebook((db) => db.all('SELECT width FROM attachments ORDER BY width'))).map(
+    ({ width }) => width,
+  );
+const emptied = (folder: string) => waitFor(() => expect(readdirSync(phoneDisk.folder(folder))).toEqual([]));
 
-  it('is taken a second time only once the user has left the app', async () => {
-    const share = async () => {
-      shareExtension.send({ text: 'Milk' });
-      await act(() => new Promise(setImmediate));
-    };
-    jest.mocked(AppState.addEventListener).mockClear();
-    await launchApp();
-    await share();
-    await waitFor(() => expect(shareExtension.kept).toBeNull());
-    await share();
-    const listeners = jest.mocked(AppState.addEventListener).mock.calls;
-    listeners.forEach(([, listener]) => listener('background'));
-    await share();
-    await waitFor(() => expect(shareExtension.kept).toBeNull());
-    expect(await storedNotes()).toHaveLength(2);
+afterEach(() => {
+  forgetShares();
+  hideNotice();
+});
+
+describe.each([
+  ['android', shareOnAndroid, 'cache/expo-share-intent'],
+  ['ios', shareOnIos, 'Shared/AppGroup/notes'],
+])('a share on %s', (platform, share, copies) => {
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', platform));
+
+  it('at a cold start becomes one note, with its caption, text file and picture', async () => {
+    share({ text: 'From the market', files: [picture(1), textFile('\uFEFFŁódź café')] });
+    render(<App />);
+    expect((await loadedEditor()).getText()).toContain('From the market');
+    await emptied(copies);
+    expect(await storedNotes()).toEqual([['', 'From the market\nŁódź café']]);
+    expect(await storedWidths()).toEqual([1]);
   });
 
   it('during editing loses neither note, and one that cannot be taken gets a message', async () => {
     const editor = await openLabNote('room');
-    for (const [send, message] of [
-      [() => shareExtension.send({ text: 'word '.repeat(250_000) }), /holds up to 1,000,000 characters/],
-      [() => shareExtension.send({ text: null }), /Only text, links, images, audio and video/],
-      [shareExtension.fail, /could not be read/],
+    for (const [parts, message] of [
+      [{ text: 'word '.repeat(250_000) }, /holds up to 1,000,000 characters/],
+      [{ files: [{ fileName: 'a.pdf', mimeType: 'application/pdf', content: '%PDF' }] }, /Only text, links/],
+      [{ files: [textFile(Buffer.from('café', 'latin1'))] }, /not saved as UTF-8/],
+      [{ files: [textFile('')] }, /is empty/],
     ]) {
-      await act(async () => send());
+      share(parts);
       await screen.findByText(message);
-      await waitFor(() => expect(shareExtension.kept).toBeNull());
     }
     editor.commands.insertContent(' 214');
-    shareExtension.send({ text: 'Address\n1 Main Street' });
+    share({ text: 'Address\n1 Main Street' });
     await waitFor(() => expect(editor.getText()).toContain('Main Street'));
-    expect((await storedNotes()).sort()).toEqual([
-      ['Address', '1 Main Street'],
+    expect(await storedNotes()).toEqual([
+      ['', 'Address\n1 Main Street'],
       ['Lab', 'room 214'],
     ]);
+    await emptied(copies);
   });
 
-  const picture = (width: number) => fakeBytes({ format: 'png', width, height: 10 });
-  const storedWidths = async () =>
-    (await onPhoneNotebook((db) => db.all('SELECT width FROM attachments ORDER BY width'))).map(
-      ({ width }) => width,
-    );
+  it('is passed on once with its own caption, through a slow save, a second app and a remount', async () => {
+    let finishSaving;
+    const saving = new Promise<void>((resolve) => (finishSaving = resolve));
+    const receive = jest.fn(() => saving);
+    const mount = () => renderHook(() => useInbox(receive));
+    const send = async (parts: object) => {
+      act(() => share(parts));
+      await new Promise(setImmediate);
+    };
+    const first = mount();
+    await send({ text: 'One', files: [picture(1, '1.png')] });
+    await send({ files: [picture(2, '2.png')] });
+    mount();
+    await send({ text: 'Milk' });
+    first.unmount();
+    mount();
+    finishSaving();
+    await send({ text: 'Milk' });
+    await send({ text: 'Last' });
+    await waitFor(() => expect(receive).toHaveBeenLastCalledWith(expect.objectContaining({ text: 'Last' })));
+    expect(receive.mock.calls.map(([{ text, files }]) => [text, ...files.map(({ name }) => name)])).toEqual([
+      ['One', '1.png'],
+      ['', '2.png'],
+      ['Milk'],
+      ['Milk'],
+      ['Last'],
+    ]);
+  });
+});
 
-  it('on Android keeps every file, whatever its name and place, and leaves no copy behind', async () => {
-    const described = (width: number, fileName: string, filePath?: string) => ({
-      contentUri: phoneDisk.put('provider', String(width), picture(width)),
-      filePath: filePath ?? phoneDisk.pathOf(phoneDisk.put('cache', fileName, picture(width))),
-      fileName,
-      fileSize: '1000',
-      mimeType: 'image/png',
-    });
+describe('on Android', () => {
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
+
+  it('shares that come while the notebook opens are all kept, with subject and title', async () => {
+    shareOnAndroid({ subject: 'Soup', title: 'Soup', text: 'https://example.com/soup' });
+    shareOnAndroid({ subject: 'Trip', title: 'Day 2', text: ['Pier', 'Fort'], files: [picture(1)] });
+    await new Promise(setImmediate);
+    render(<App />);
+    await screen.findByDisplayValue('Soup');
+    expect(await storedNotes()).toEqual([
+      ['Soup', 'https://example.com/soup'],
+      ['Trip Day 2', 'Pier\nFort'],
+    ]);
+    shareOnAndroid({});
+    await screen.findByText(/could not be read/);
+  });
+
+  it("every file is kept, whatever its name and place, and only the sender's stay behind", async () => {
     await launchApp();
-    const files = [
-      described(1, 'image.png'),
-      described(2, 'image.png'),
-      described(3, 'Invoice #7, 100% [paid].png'),
-      described(4, 'scan.png', '/storage/emulated/0/Documents/scan.png'),
+    const elsewhere = [
+      { ...picture(4), place: 'cloud' },
+      { ...picture(5), place: 'unknown', hidesSize: true },
     ];
-    act(() => void sendIntent({ files, type: 'file' }));
+    shareOnAndroid({ files: [picture(1), picture(2), picture(3, 'Bill #7, 100% [paid].png'), ...elsewhere] });
     await screen.findByText('Saved as a new note');
-    // The library puts a stray pair beside a single file.
-    act(() => void sendIntent({ files: [described(5, 'one.png'), ['type', 'file']] }));
-    await waitFor(() => expect(readdirSync(phoneDisk.folder('cache'))).toEqual([]));
+    await emptied('cache/expo-share-intent');
     expect(await storedWidths()).toEqual([1, 2, 3, 4, 5]);
     expect(readdirSync(phoneDisk.folder('provider'))).toHaveLength(5);
-
-    act(() => void sendIntent({ text: 'https://example.com/soup', type: 'text', meta: { title: 'Soup' } }));
-    await screen.findByDisplayValue('Soup');
   });
 
-  it('on Android says what to do with a .txt file, which the library does not pass on', async () => {
-    await launchApp();
-    act(() => void sendIntent({ text: null, type: 'text', meta: { title: null } }));
-    await screen.findByText(/For a \.txt file or other document, open it and copy its text/);
-    expect(await storedNotes()).toEqual([]);
-  });
-
-  it('on Android is dropped before the library sees it, when the system only repeats it', async () => {
-    const { mods } = withoutReplayedShares({});
+  it('the activity drops a repeated share before the library sees it, and holds an early one', async () => {
+    const { mods } = withEachShareOnce({});
     const prebuild = async (contents: string) =>
       (await mods.android.mainActivity({ mods, modRequest: {}, modResults: { contents } })).modResults
         .contents;
-    const activity = await prebuild(
-      'override fun onCreate(savedInstanceState: Bundle?) {\n super.onCreate(null)\n}',
-    );
-    expect(activity).toMatch(/savedInstanceState != null.*intent\.setType\(null\)\s+super\.onCreate\(null\)/);
+    const activity = await prebuild(`import android.os.Bundle
+class MainActivity : ReactActivity() {
+  override fun onCreate(savedInstanceState: Bundle?) {
+    super.onCreate(null)
+  }
+}`);
+    expect(activity).toMatch(/class Main.*fun onNewIntent.*fun onCreate.*setType\(null\).*super\.onCreate/s);
     expect(await prebuild(activity)).toBe(activity);
+    await expect(prebuild('class Other')).rejects.toThrow('Failed to match');
   });
+});
 
-  it("on iOS leaves nothing in the share extension's folder", async () => {
-    const folder = 'Shared/AppGroup/notes';
-    const path = fakeFile({ format: 'mov', width: 640, height: 360, seconds: 2, bytes: 4000 }, folder);
-    const thumbnail = phoneDisk.put(folder, 'frame.jpg', picture(1));
-    shareExtension.send({ files: [{ path, thumbnail, fileName: 'a.mov', mimeType: 'video/quicktime' }] });
-    render(<App />);
-    await waitFor(() => expect(readdirSync(phoneDisk.folder(folder))).toEqual([]));
-    await waitFor(() => expect(storedFiles().join()).not.toContain('.mov'));
-    expect(await storedWidths()).toEqual([640]);
+it('on iOS keeps text, every link and files together, and leaves no copy', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const content = fakeBytes({ format: 'mov', width: 640, height: 360, seconds: 2, bytes: 4000 });
+  shareOnIos({
+    text: 'See https://example.com/a',
+    weburls: [
+      { url: 'https://example.com/a', meta: '' },
+      { url: 'https://example.com/b', meta: '{"title":"Soup"}' },
+      { url: 'https://example.com/c', meta: '' },
+    ],
+    files: [{ fileName: 'a.mov', mimeType: 'video/quicktime', content }, picture(1, 'screenshot_1F-2.png')],
   });
-
-  describe('with files', () => {
-    const file = (name: string, mimeType: string, content: object) => ({
-      uri: fakeFile(content),
-      name,
-      mimeType,
-      sizeBytes: 1000,
-    });
-    const save = async (db, ...files: object[]) => saveShare(db, { title: '', text: '', files });
-
-    it("keeps pictures, sound and video, leaves the sender's files, and names what it left out", async () => {
-      const db = await freshNotebook();
-      const files = [
-        file('a.jpg', 'image/jpeg', PHOTO),
-        file('b.zip', 'application/zip', { format: 'zip' }),
-        file('c.WAV', 'application/octet-stream', { format: 'wav', seconds: 3 }),
-        file('d.mov', 'video/quicktime', {
-          format: 'mov',
-          width: 1920,
-          height: 1080,
-          seconds: 9,
-          bytes: 4000,
-        }),
-      ];
-      const { noteId, leftOut, compressVideos } = await save(db, ...files);
-      await compressVideos();
-      expect(leftOut).toMatchObject([{ name: 'b.zip', failure: { reason: 'shareUnsupported' } }]);
-      expect(await listNotes(db)).toMatchObject([{ id: noteId, mediaKinds: ['image', 'audio', 'video'] }]);
-      expect(
-        await db.all("SELECT durationMs, height FROM attachments WHERE kind != 'image' ORDER BY kind"),
-      ).toEqual([
-        { durationMs: 3000, height: null },
-        { durationMs: 9000, height: 720 },
-      ]);
-      expect(files.every(({ uri }) => existsSync(phoneDisk.pathOf(uri)))).toBe(true);
-    });
-
-    it('compresses the other videos when one cannot be', async () => {
-      const db = await freshNotebook();
-      const clip = { format: 'mp4', width: 1920, height: 1080, seconds: 9, bytes: 4000 };
-      const receipt = await save(db, file('a', 'video/mp4', clip), file('b', 'video/mp4', clip));
-      jest.spyOn(Video, 'compress').mockRejectedValueOnce(new Error('No codec'));
-      await expect(receipt.compressVideos()).rejects.toMatchObject({ reason: 'compressionFailed' });
-      expect(await db.all('SELECT height FROM attachments ORDER BY 1')).toEqual([
-        { height: 720 },
-        { height: 1080 },
-      ]);
-    });
-
-    it.each([
-      ['shareUnsupported', { mimeType: 'application/pdf' }],
-      ['shareTooLarge', { sizeBytes: 64e9 }],
-    ])('is refused with %s, and leaves no note and no file', async (reason, change) => {
-      const db = await freshNotebook();
-      await expect(save(db, { ...file('a', 'image/jpeg', PHOTO), ...change })).rejects.toMatchObject({
-        reason,
-      });
-      expect([await listNotes(db), storedFiles()]).toEqual([[], []]);
-    });
-  });
-
-  it('of exactly the longest note is kept whole', async () => {
-    const db = await freshNotebook();
-    const { noteId } = await saveShare(db, { title: '', text: ' word'.repeat(200_000), files: [] });
-    expect((await readContent(db, noteId)).plainText).toHaveLength(1_000_000);
-  });
+  render(<App />);
+  await emptied('Shared/AppGroup/notes');
+  await waitFor(() => expect(storedFiles().join()).not.toContain('.mov'));
+  expect(await storedWidths()).toEqual([1, 640]);
+  expect(await storedNotes()).toEqual([
+    ['Soup', 'See https://example.com/a\nhttps://example.com/b\nhttps://example.com/c'],
+  ]);
 });

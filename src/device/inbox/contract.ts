@@ -2,7 +2,6 @@ export interface SharedFile {
   /** To be copied, since it may be the user's original. */
   uri: string;
   name: string;
-  /** Empty when the sender did not say. */
   mimeType: string;
   /** 0 when the sender did not say. */
   sizeBytes: number;
@@ -14,8 +13,8 @@ export interface IncomingShare {
   files: SharedFile[];
 }
 
-/**
- * Passes on each share from another app once, the one that started the app included, and null for one that could
- * not be read. The system keeps a share until `receive` has settled.
- */
-export type UseInbox = (receive: (share: IncomingShare | null) => Promise<void>) => void;
+/** Gets null for a share that could not be read. Its files can be read until the promise resolves. */
+export type Receive = (share: IncomingShare | null) => Promise<void>;
+
+/** Passes on each share from another app once, and one at a time, the one that started the app included. */
+export type UseInbox = (receive: Receive) => void;

@@ -1,55 +1,69 @@
-import { ShareIntentModule, useShareIntent } from 'expo-share-intent';
-import { useEffect, useRef, useState } from 'react';
-import { AppState, Platform } from 'react-native';
-import type { UseInbox } from './contract';
-import { removeCopiesOf, sharedFilesOf, type NativeShare } from './sharedFiles';
+import { useLinkingURL } from 'expo-linking';
+import { getShareExtensionKey, ShareIntentModule } from 'expo-share-intent';
+import { useEffect, useRef, type RefObject } from 'react';
+import { Platform } from 'react-native';
+import type { Receive, UseInbox } from './contract';
+import type { NativeShare } from './nativeShare';
 
-/** By default a share is forgotten as soon as the app turns inactive. */
-const OPTIONS = { resetOnBackground: false };
+/** Null is a share that could not be read. */
+const waiting: (NativeShare | null)[] = [];
+/** Android mounts a second app for a moment when a sender opens it inside its own task. The older one stays. */
+const receivers = new Set<RefObject<Receive>>();
+let isDelivering = false;
+let lastLink = '';
 
-/**
- * iOS repeats a share until it is reset, and a repeat may be on its way even then. To share the same thing on purpose,
- * the user has to leave the app first.
- */
-function whenRepeatsAreOver(forget: () => void): void {
-  if (Platform.OS !== 'ios' || AppState.currentState === 'background') return forget();
-  const watching = AppState.addEventListener('change', (state) => {
-    if (state === 'active') return;
-    watching.remove();
-    forget();
+async function deliver(native: NativeShare | null, receive: Receive): Promise<void> {
+  if (!native) return receive(null);
+  const { removeCopiesOf, shareOf } = await import('./nativeShare');
+  await receive(shareOf(native));
+  removeCopiesOf(native);
+}
+
+function deliverNext(): void {
+  const [receiver] = receivers;
+  if (isDelivering || !receiver) return;
+  const native = waiting.shift();
+  if (native === undefined) return;
+  isDelivering = true;
+  void deliver(native, receiver.current).finally(() => {
+    isDelivering = false;
+    deliverNext();
   });
 }
 
-export const useInbox: UseInbox = (receive) => {
-  const { shareIntent, error, resetShareIntent } = useShareIntent(OPTIONS);
-  const latest = useRef({ receive, resetShareIntent });
-  const unparsed = useRef<NativeShare>({});
-  const [recent] = useState(() => new Set<string>());
-  useEffect(() => {
-    latest.current = { receive, resetShareIntent };
-  });
+// The library's hook would miss a share that comes while the notebook opens, and the first of two in a row.
+ShareIntentModule?.addListener('onChange', ({ value }) => {
+  waiting.push(typeof value === 'string' ? JSON.parse(value) : value);
+  // iOS keeps one share until it is cleared. To clear it after saving could wipe the next.
+  if (Platform.OS === 'ios') void ShareIntentModule?.clearShareIntent(getShareExtensionKey());
+  deliverNext();
+});
 
+ShareIntentModule?.addListener('onError', ({ value }) => {
+  // Android could not copy a file. The share still follows, with the sender's own URI.
+  if (value.includes('absoluteFilePath')) return;
+  waiting.push(null);
+  deliverNext();
+});
+
+/** iOS opens the app with a new link for each share. Android holds the share that started an activity. */
+function askForShare(link: string): void {
+  const isNewShare = link !== lastLink && link.includes('://dataUrl=');
+  lastLink = link;
+  if (isNewShare || Platform.OS === 'android') ShareIntentModule?.getShareIntent(link);
+}
+
+export const useInbox: UseInbox = (receive) => {
+  const receiver = useRef(receive);
   useEffect(() => {
-    const listening = ShareIntentModule?.addListener('onChange', ({ value }) => (unparsed.current = value));
-    return () => listening?.remove();
+    receiver.current = receive;
+  });
+  useEffect(() => {
+    receivers.add(receiver);
+    deliverNext();
+    return () => void receivers.delete(receiver);
   }, []);
 
-  useEffect(() => {
-    const { type, meta, text } = shareIntent;
-    if (type === null) return;
-    const native = unparsed.current;
-    const share = { title: meta?.title ?? '', text: text ?? '', files: sharedFilesOf(native) };
-    const key = JSON.stringify(share);
-    if (recent.has(key)) return;
-    recent.add(key);
-    void latest.current.receive(share).finally(() => {
-      latest.current.resetShareIntent();
-      removeCopiesOf(native);
-      whenRepeatsAreOver(() => recent.delete(key));
-    });
-  }, [shareIntent, recent]);
-
-  useEffect(() => {
-    if (error) void latest.current.receive(null).finally(() => latest.current.resetShareIntent());
-  }, [error]);
+  const link = useLinkingURL();
+  useEffect(() => askForShare(link ?? ''), [link]);
 };
