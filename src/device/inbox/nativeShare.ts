@@ -44,7 +44,7 @@ export function shareOf({ text, files, weburls = [], meta }: NativeShare): Incom
   return {
     title: uniq(compact(meta?.title?.split('\n') ?? pageTitles)).join('\n'),
     text: uniq(compact([text, ...links])).join('\n'),
-    files: (files ?? []).map(sharedFileOf),
+    files: (files ?? []).map(sharedFileOf).filter(({ uri }) => uri !== ''),
   };
 }
 
