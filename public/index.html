@@ -18,6 +18,11 @@
       #root {
         display: flex;
       }
+      /* The navigator takes a covered screen out of the layout. Its list would measure rows as 0, and draw them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       input:focus,
       textarea:focus {
         outline: none;
