@@ -27,4 +27,4 @@ export function speak(text: string, options: SpeechOptions) {
 }
 
 export const stop = async () => speechEngine.end('onStopped');
-export const getAvailableVoicesAsync = async () => VOICES;
+export const getAvailableVoicesAsync = jest.fn(async () => VOICES);

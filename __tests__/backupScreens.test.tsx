@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { shareAsync } from 'expo-sharing';
+import { getAvailableVoicesAsync } from 'expo-speech';
 import { App } from '../App';
 import { listNotes } from '../src/db/noteReads';
 import { launchApp, onPhoneNotebook, tap } from './support/app';
@@ -35,6 +36,15 @@ async function replaceBy(button: string) {
   await shown(/^Backup from/);
   await tap('Replace');
 }
+
+it('does not wait for the speech engine to finish a restore', async () => {
+  await openSettings();
+  await waitFor(() => expect(getAvailableVoicesAsync).toHaveBeenCalled());
+  jest.mocked(getAvailableVoicesAsync).mockClear();
+  await replaceBy('Restore from file');
+  await shown('Backup restored');
+  expect(getAvailableVoicesAsync).not.toHaveBeenCalled();
+});
 
 it('saves a backup in the picked folder, and then offers to share it', async () => {
   await onPhoneNotebook(fillNotebook);

@@ -12,5 +12,12 @@ async function voicesInOrder(): Promise<Voice[]> {
 
 /** The device's voices, those of its own language first. More can be installed at any time. */
 export function useVoices(): Voice[] {
-  return useQuery({ queryKey: cacheKeys.voices, queryFn: voicesInOrder, staleTime: 0 }).data ?? [];
+  // Read once for each visit. Were they read again after a write, it would wait for the speech engine.
+  const voices = useQuery({
+    queryKey: cacheKeys.voices,
+    queryFn: voicesInOrder,
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  return voices.data ?? [];
 }
