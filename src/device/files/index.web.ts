@@ -1,3 +1,4 @@
+import { blockReader, blockWriter } from './blocks.web';
 import type { FileArea, FreeBytes } from './contract';
 
 /** Every browser with a private file system has `move`, which TypeScript's own types lack. */
@@ -20,15 +21,20 @@ function dataUriOf(blob: Blob): Promise<string> {
 }
 
 const nameOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
+const isWithin = (path: string, outer: string): boolean => `${path}/`.startsWith(`${outer}/`);
 const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
 
 /** An area in the browser's private file system. */
 function areaAt(root: string): FileArea {
   const addresses = new Map<string, string>();
+  const folders = new Map<string, FileSystemDirectoryHandle>();
 
   async function folderAt(names: string[], create = false): Promise<FileSystemDirectoryHandle> {
-    let folder = await navigator.storage.getDirectory();
+    let folder = folders.get(names.join('/'));
+    if (folder) return folder;
+    folder = await navigator.storage.getDirectory();
     for (const name of [root, ...names]) folder = await folder.getDirectoryHandle(name, { create });
+    folders.set(names.join('/'), folder);
     return folder;
   }
 
@@ -41,7 +47,7 @@ function areaAt(root: string): FileArea {
   /** An address stops working once its file has changed. */
   function forget(changed: string): void {
     for (const [path, address] of addresses) {
-      if (!`${path}/`.startsWith(`${changed}/`)) continue;
+      if (!isWithin(path, changed)) continue;
       URL.revokeObjectURL(address);
       addresses.delete(path);
     }
@@ -69,19 +75,8 @@ function areaAt(root: string): FileArea {
     writeBytes: (path, bytes) => store(path, new Blob([bytes as BufferSource])),
     writeBase64: async (path, base64) => store(path, await blobAt(`data:;base64,${base64}`)),
     readBase64: async (path) => (await dataUriOf(await fileAt(path))).replace(/^[^,]*,?/, ''),
-    async openReader(path) {
-      const file = await fileAt(path);
-      return {
-        size: file.size,
-        read: async (offset, length) =>
-          new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-        close: async () => undefined,
-      };
-    },
-    async openWriter(path) {
-      const stream = await streamTo(path);
-      return { write: (bytes) => stream.write(bytes as BufferSource), close: () => stream.close() };
-    },
+    openReader: async (path) => blockReader(await fileAt(path)),
+    openWriter: async (path) => blockWriter(await streamTo(path)),
     copy: async (from, to) => store(to, await fileAt(from)),
     async move(from, to) {
       const handle = (await handleAt(from)) as MovableHandle;
@@ -93,6 +88,7 @@ function areaAt(root: string): FileArea {
       await parentOf(path)
         .then((folder) => folder.removeEntry(nameOf(path), { recursive: true }))
         .catch(nullIfMissing);
+      for (const folder of folders.keys()) if (isWithin(folder, path)) folders.delete(folder);
     },
     async list(folder) {
       const files: string[] = [];
