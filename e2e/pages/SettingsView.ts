@@ -15,12 +15,14 @@ export class SettingsView extends AnyView {
     return readFileSync(await download.path());
   }
 
-  async pickBackup(buffer: Buffer) {
+  /** Picks a backup, given as its content or its path. */
+  async pickBackup(zip: Buffer | string) {
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
       this.press('Restore from file'),
     ]);
-    await chooser.setFiles({ name: 'renamed (1)', mimeType: 'application/octet-stream', buffer });
+    const renamed = { name: 'renamed (1)', mimeType: 'application/octet-stream' };
+    await chooser.setFiles(typeof zip === 'string' ? zip : { ...renamed, buffer: zip });
   }
 
   restored() {
