@@ -4,7 +4,7 @@ import { phoneDisk } from '../__tests__/support/phoneDisk';
 
 // The native modules bind C strings, which end at a NUL.
 const bound = (params: unknown[]) =>
-  params.map((value) => (typeof value === 'string' ? value.split('\0', 1)[0] : value));
+  params.map((value) => (typeof value === 'string' ? value.replace(/\0.*/s, '') : value));
 
 export let defaultDatabaseDirectory: string;
 

@@ -30,6 +30,7 @@ import {
   storedMedia,
   WRITTEN,
 } from './support/fullNotebook';
+import { expectIndexToAgree } from './support/indexContents';
 import { phoneDisk } from './support/phoneDisk';
 
 let db: Database;
@@ -86,13 +87,6 @@ describe('Replace', () => {
     expect(statSync(join(phoneDisk.folder('document/SQLite'), 'notebook.db-wal')).size).toBe(0);
   });
 
-  it('mends a damaged search index', async () => {
-    await db.exec("UPDATE searchTexts_data SET block = x'ff'; DROP TABLE searchTexts_config");
-    db = await startPhone();
-    await restoreZip(db, zip);
-    expect(await idsFound(db, 'osmosis')).toEqual(['Lab']);
-  });
-
   it('starts the countdown again for trash that is past its retention', async () => {
     const later = NOW + 365 * DAY;
     await restoreZip(db, zip, 'replace', later);
@@ -112,13 +106,21 @@ describe('Replace', () => {
   });
 });
 
+it.each(['replace', 'merge'] as const)('%s mends a damaged search index', async (mode) => {
+  await db.exec("UPDATE searchTexts_data SET block = x'ff'; DROP TABLE searchTexts_config");
+  db = await startPhone();
+  await restoreZip(db, zip, mode);
+  expect(await idsFound(db, 'osmosis')).toEqual(['Lab']);
+});
+
 describe('Merge', () => {
-  /** Also checks that a second merge changes nothing. */
+  /** Also checks that a second merge changes nothing, and that the index is whole. */
   async function merge() {
     await restoreZip(db, zip, 'merge');
     const once = [await contentsOf(db), filesUnder('document')];
     await restoreZip(db, zip, 'merge', NOW + DAY);
     expect([await contentsOf(db), filesUnder('document')]).toEqual(once);
+    await expectIndexToAgree(db);
   }
 
   it('keeps the newer of each note, the phone’s on a tie, and the phone’s settings', async () => {

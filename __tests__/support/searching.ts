@@ -1,5 +1,6 @@
+import { importTransaction } from '../../src/db/bulkTransactions';
 import type { Database, Sql } from '../../src/db/driver/contract';
-import { importNotes, importTransaction, type ImportedNote } from '../../src/db/noteWrites';
+import { importNotes, type ImportedNote } from '../../src/db/noteWrites';
 import { findNotes, type SearchCursor } from '../../src/db/search/findNotes';
 import { docOf, paragraphsOf } from '../../src/document/nodes';
 import type { SearchHit, SearchRequest, Span } from '../../src/search/request';
@@ -33,7 +34,11 @@ export const filler = (lines: number) =>
   Array.from({ length: lines }, (_, line) => `00${line} 000 000 000 000 000 000 000`).join('\n');
 
 /** Stores many notes at once. Unless they say otherwise, each is newer than the one before and has its title as id. */
-export function importTextNotes(db: Database, notes: Partial<ImportedNote>[]) {
+export function importTextNotes(
+  db: Database,
+  notes: Partial<ImportedNote>[],
+  transaction = importTransaction,
+) {
   const whole = notes.map(({ title = '', plainText = '', ...rest }, index) => ({
     id: title,
     title,
@@ -49,7 +54,7 @@ export function importTextNotes(db: Database, notes: Partial<ImportedNote>[]) {
     deletedAt: null,
     ...rest,
   }));
-  return importTransaction(db, (tx) => importNotes(tx, whole, 0));
+  return transaction(db, (tx) => importNotes(tx, whole, 0));
 }
 
 /** The part of an edit that makes a note's body some text and one picture. */

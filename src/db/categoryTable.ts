@@ -26,7 +26,7 @@ export function writeCategory(
 /** Its notes lose the tag at once. Search catches up in `mendIndex`. */
 export function removeCategory(db: Database, id: string): Promise<void> {
   return db.transaction(async (tx) => {
-    await indexLater(tx, 'SELECT noteId FROM noteCategories WHERE categoryId = ?', [id]);
+    await indexLater(tx, 'categories', id);
     await tx.run('DELETE FROM categories WHERE id = ?', [id]);
   });
 }

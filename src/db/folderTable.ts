@@ -28,7 +28,7 @@ export function writeFolder(
 /** Its notes become Unfiled, as does the default folder if it was this one. Search catches up in `mendIndex`. */
 export function removeFolder(db: Database, id: string): Promise<void> {
   return db.transaction(async (tx) => {
-    await indexLater(tx, 'SELECT id FROM notes WHERE folderId = ?', [id]);
+    await indexLater(tx, 'folders', id);
     await tx.run('DELETE FROM folders WHERE id = ?', [id]);
     await tx.run("DELETE FROM settings WHERE name = 'defaultFolderId' AND json = ?", [JSON.stringify(id)]);
   });

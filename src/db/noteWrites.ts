@@ -4,7 +4,6 @@ import type { Attachment, AttachmentKind, Day, Instant, Note } from '../model/en
 import { headlineOf, type NoteHeadline } from '../model/noteSummary';
 import { storable } from '../model/text';
 import type { Database, Sql } from './driver/contract';
-import { buildIndex, withoutIndex } from './search/rebuild';
 import { indexNote } from './search/upkeep';
 import { upsertRow, upsertRows } from './upsert';
 
@@ -44,7 +43,7 @@ function summaryColumns(
   kinds: KindsById,
 ): NoteHeadline & { mediaKinds: string } {
   const mediaKinds = [...new Set(attachmentIds.flatMap((id) => kinds.get(id) ?? []))];
-  return { ...headlineOf(title, plainText, mediaKinds), mediaKinds: mediaKinds.join() };
+  return { mediaKinds: mediaKinds.join(), ...headlineOf(title, plainText, mediaKinds) };
 }
 
 /** Records which of these notes' attachments have left their bodies, and which have come back. */
@@ -88,18 +87,6 @@ export async function writeNote(db: Database, edit: NoteEdit, now: Instant): Pro
     for (const attachment of attachments) await upsertRow(tx, 'attachments', attachment);
     await markRemovedMedia(tx, [id], attachmentIds, now);
     await indexNote(tx, id, textBefore);
-  });
-}
-
-/**
- * One transaction for writing or erasing notes in bulk. References between rows are checked only at its end, where
- * the whole index is built anew.
- */
-export function importTransaction(db: Database, work: (tx: Sql) => Promise<void>): Promise<void> {
-  return withoutIndex(db, async (tx) => {
-    await tx.exec('PRAGMA defer_foreign_keys = ON');
-    await work(tx);
-    await buildIndex(tx);
   });
 }
 

@@ -3,8 +3,7 @@ import { databaseFiles } from '../driver/open';
 
 const SCRATCH = 'scratch.db';
 const BATCH_BYTES = 250_000;
-/** What a row takes in memory, however short it is. */
-const LEAST_ROW_BYTES = 500;
+const BATCH_ROWS = 250;
 
 export const removeScratch = (): Promise<void> => databaseFiles.remove(SCRATCH);
 
@@ -20,6 +19,23 @@ export async function detachScratch(sql: Sql): Promise<void> {
   if (attached.length > 0) await sql.exec('DETACH scratch');
 }
 
+interface Batch {
+  /** Its last rowid, or null at the end of the table. */
+  last: number | null;
+  bytes: number;
+}
+
+async function batchAfter(sql: Sql, table: string, rowid: number): Promise<Batch> {
+  const [batch] = await sql.all(
+    `WITH next AS (SELECT rowid AS place, bytes FROM scratch.${table} WHERE rowid > ? ORDER BY 1 LIMIT ${BATCH_ROWS})
+     SELECT max(place) AS last, total(bytes) AS bytes
+     FROM (SELECT *, sum(bytes) OVER (ORDER BY place) - bytes AS bytesBefore FROM next)
+     WHERE bytesBefore < ${BATCH_BYTES}`,
+    [rowid],
+  );
+  return batch as Batch;
+}
+
 /**
  * Visits a scratch table in batches that stay small however long its rows are, by its column `bytes`.
  * `condition` knows a row as `item`.
@@ -30,18 +46,15 @@ export async function eachBatch<Row>(
   condition: string,
   visit: (rows: Row[], bytes: number) => Promise<void>,
 ): Promise<void> {
-  const batches = await sql.all<{ first: number; last: number; bytes: number }>(
-    `SELECT min(place) AS first, max(place) AS last, sum(bytes) AS bytes FROM (
-       SELECT rowid AS place, bytes, sum(max(bytes, ${LEAST_ROW_BYTES})) OVER (ORDER BY rowid) AS bytesSoFar
-       FROM scratch.${table})
-     GROUP BY CAST(bytesSoFar / ${BATCH_BYTES} AS INTEGER) ORDER BY first`,
-  );
-  for (const { first, last, bytes } of batches) {
+  for (let done = 0; ;) {
+    const { last, bytes } = await batchAfter(sql, table, done);
+    if (last === null) return;
     const rows = await sql.all<Row>(
-      `SELECT * FROM scratch.${table} AS item WHERE rowid BETWEEN ? AND ? AND ${condition} ORDER BY rowid`,
-      [first, last],
+      `SELECT * FROM scratch.${table} AS item WHERE rowid > ? AND rowid <= ? AND ${condition} ORDER BY rowid`,
+      [done, last],
     );
     await visit(rows, bytes);
+    done = last;
   }
 }
 

@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit/array';
 import { nameKey } from '../../model/names';
 import type { Sql } from '../driver/contract';
+import { indexLater } from '../search/upkeep';
 
 /** Empties these tables. What belongs to their rows goes with them. */
 export function eraseLists(tx: Sql, lists: string[]): Promise<void> {
@@ -29,6 +30,7 @@ export async function uniteNamesakes(
     const holder = holders.get(nameKey(name)) ?? id;
     holders.set(nameKey(name), holder);
     if (holder === id) continue;
+    await indexLater(tx, list, id);
     await tx.run(REFILE[list], [holder, id]);
     await tx.run(`DELETE FROM ${list} WHERE id = ?`, [id]);
     heirs.set(id, holder);

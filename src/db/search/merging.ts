@@ -10,19 +10,18 @@ const MOST_SCATTERED = 0.1;
 /** Few enough that a save never waits long behind one step. */
 const PAGES_PER_STEP = 100;
 
-const NO_MERGING = { automerge: 0, crisismerge: 1000 };
+const RARE_MERGING = { automerge: 0, crisismerge: 64 };
 const USUAL_MERGING = { automerge: 4, crisismerge: 16 };
 
 function tellFts5(sql: Sql, table: WordTable, command: string, value: number | null = null): Promise<void> {
   return sql.exec(`INSERT INTO ${table} (${table}, rank) VALUES ('${command}', ${value})`);
 }
 
-/** The share of a table's pages that lie outside its largest segment. */
-async function scatter(sql: Sql, table: WordTable): Promise<number> {
+async function isScattered(sql: Sql, table: WordTable): Promise<boolean> {
   const [row] = await sql.all<{ share: number | null }>(
     `SELECT 1 - max(pages) / total(pages) AS share FROM (SELECT count(*) AS pages FROM ${table}_idx GROUP BY segid)`,
   );
-  return row?.share ?? 0;
+  return (row?.share ?? 0) > MOST_SCATTERED;
 }
 
 async function rowsWritten(tx: Sql): Promise<number> {
@@ -48,7 +47,7 @@ function stopUnlessDamaged(error: unknown): false {
 /** Makes one segment of each table that has become scattered, in small steps between which saves go on. */
 export async function mergeSegments(db: Database): Promise<void> {
   for (const table of WORD_TABLES) {
-    if ((await scatter(db, table)) <= MOST_SCATTERED) continue;
+    if (!(await isScattered(db, table))) continue;
     // A negative number starts a merge of all segments, and a positive one carries it on.
     let pages = -PAGES_PER_STEP;
     while (await mergeStep(db, table, pages).catch(stopUnlessDamaged)) pages = PAGES_PER_STEP;
@@ -57,11 +56,12 @@ export async function mergeSegments(db: Database): Promise<void> {
 
 /** For filling the index: one merge at the end is quicker than many along the way, and leaves its fastest form. */
 export async function mergingOnce(tx: Sql, fill: () => Promise<void>): Promise<void> {
-  const tellAll = async (commands: Record<string, number | null>): Promise<void> => {
+  const tellAll = async (commands: Record<string, number>): Promise<void> => {
     for (const table of WORD_TABLES)
       for (const [command, value] of Object.entries(commands)) await tellFts5(tx, table, command, value);
   };
-  await tellAll(NO_MERGING);
+  await tellAll(RARE_MERGING);
   await fill();
-  await tellAll({ optimize: null, ...USUAL_MERGING });
+  for (const table of WORD_TABLES) if (await isScattered(tx, table)) await tellFts5(tx, table, 'optimize');
+  await tellAll(USUAL_MERGING);
 }

@@ -1,53 +1,45 @@
 import type { Database, Sql } from '../driver/contract';
-import { writeEntries } from './entries';
-import { mergeSegments, mergingOnce } from './merging';
+import { removeEntries } from './entries';
+import { mergeSegments } from './merging';
 import { CREATE_INDEX, INDEX_TABLES, INDEX_VERSION } from './tables';
 import { giveUpIndex, isIndexDamage, isIndexUsable } from './upkeep';
+import { enlistNotes, indexAllWaiting, indexBatch } from './waiting';
 
 export interface IndexProgress {
   done: number;
   total: number;
 }
 
-interface BatchSize {
-  notes: number;
-  bytes: number;
-}
+const DROP_INDEX = INDEX_TABLES.map((table) => `DROP TABLE IF EXISTS ${table}`).join(';');
 
-/** Short enough that a save never waits long behind one. */
-const SMALL_BATCH: BatchSize = { notes: 100, bytes: 100_000 };
-const LARGE_BATCH: BatchSize = { notes: 500, bytes: 500_000 };
-
-/** Makes an empty index in which every note is waiting, with slots in the order of their last edits. */
+/** Makes an empty index in which every note is waiting. */
 async function startAfresh(tx: Sql): Promise<void> {
-  await tx.exec(`
-    ${CREATE_INDEX}
-    INSERT INTO searchEntries (noteId, updatedAt) SELECT id, updatedAt FROM notes ORDER BY updatedAt, id;
-    UPDATE indexFormat SET version = ${INDEX_VERSION}`);
+  await tx.exec(`${DROP_INDEX}; ${CREATE_INDEX} UPDATE indexFormat SET version = ${INDEX_VERSION}`);
+  await enlistNotes(tx);
 }
 
-/** Indexes some waiting notes, from the newest (`DESC`) or the oldest, and returns how many. */
-async function indexBatch(tx: Sql, { notes, bytes }: BatchSize, order: 'ASC' | 'DESC'): Promise<number> {
-  const batch = await tx.all<{ noteId: string }>(
-    `WITH waiting AS (
-       SELECT slot, noteId, coalesce(octet_length(plainText), 0) AS bytes
-       FROM searchEntries LEFT JOIN noteBodies USING (noteId)
-       WHERE size IS NULL ORDER BY slot ${order} LIMIT ${notes}
-     )
-     SELECT noteId FROM (SELECT *, sum(bytes) OVER (ORDER BY slot ${order}) - bytes AS bytesBefore FROM waiting)
-     WHERE bytesBefore < ${bytes} ORDER BY slot`,
-  );
-  const ids = batch.map(({ noteId }) => noteId);
-  if (ids.length > 0) await writeEntries(tx, ids);
-  return ids.length;
-}
-
-/** Indexes every note at once. It is the last step of an import, which runs `withoutIndex`. */
+/** Indexes every note at once, as the last step of an import. */
 export async function buildIndex(tx: Sql): Promise<void> {
   await startAfresh(tx);
-  await mergingOnce(tx, async () => {
-    while ((await indexBatch(tx, LARGE_BATCH, 'ASC')) > 0);
-  });
+  await indexAllWaiting(tx);
+}
+
+/**
+ * Indexes the notes that a merge brought in. Slots follow the order of edits, so each note that was edited after one
+ * of them is indexed again. Where that is most of the notebook, starting afresh is quicker.
+ */
+export async function extendIndex(tx: Sql): Promise<void> {
+  if (!(await isIndexUsable(tx))) return buildIndex(tx);
+  const [displaced] = await tx.all<{ ids: string }>(
+    `SELECT json_group_array(id) AS ids FROM notes WHERE updatedAt >= (
+       SELECT min(notes.updatedAt) FROM notes LEFT JOIN searchEntries AS entry ON noteId = id
+       WHERE entry.updatedAt IS NOT notes.updatedAt)
+     HAVING count(*) <= (SELECT count(*) FROM notes) / 2`,
+  );
+  if (!displaced) return buildIndex(tx);
+  await removeEntries(tx, JSON.parse(displaced.ids));
+  await enlistNotes(tx);
+  await indexAllWaiting(tx);
 }
 
 /** SQLite cannot drop a table that it cannot read. This takes the index out of the schema without reading it. */
@@ -66,7 +58,7 @@ export async function withoutIndex(db: Database, work: (tx: Sql) => Promise<void
   let isRemoved = false;
   try {
     await db.transaction(async (tx) => {
-      await tx.exec(INDEX_TABLES.map((table) => `DROP TABLE IF EXISTS ${table}`).join(';'));
+      await tx.exec(DROP_INDEX);
       await giveUpIndex(tx);
       isRemoved = true;
       await work(tx);
@@ -90,7 +82,7 @@ async function catchUp(db: Database, onProgress?: (progress: IndexProgress) => v
   const total = waiting?.total ?? 0;
   for (let done = 0, indexed = total; indexed > 0; done += indexed) {
     onProgress?.({ done, total: Math.max(done, total) });
-    indexed = await db.transaction((tx) => indexBatch(tx, SMALL_BATCH, 'DESC'));
+    indexed = await db.transaction((tx) => indexBatch(tx, 'DESC'));
   }
   await mergeSegments(db);
 }

@@ -48,9 +48,14 @@ export function unindexNotes(tx: Sql, ids: string[]): Promise<void> {
   return changeIndex(tx, () => removeEntries(tx, ids));
 }
 
-/** For more notes than one transaction should index: leaves those that `selectIds` selects to `mendIndex`. */
-export function indexLater(tx: Sql, selectIds: string, params: string[]): Promise<void> {
+const NOTES_IN = {
+  folders: 'SELECT id FROM notes WHERE folderId = ?',
+  categories: 'SELECT noteId FROM noteCategories WHERE categoryId = ?',
+};
+
+/** Leaves the notes of a folder or category waiting for `mendIndex`, since they may be too many for one transaction. */
+export function indexLater(tx: Sql, list: keyof typeof NOTES_IN, id: string): Promise<void> {
   return changeIndex(tx, () =>
-    tx.run(`UPDATE searchEntries SET size = NULL WHERE noteId IN (${selectIds})`, params),
+    tx.run(`UPDATE searchEntries SET size = NULL WHERE noteId IN (${NOTES_IN[list]})`, [id]),
   );
 }

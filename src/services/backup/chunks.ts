@@ -1,6 +1,6 @@
 import type { ChunkReader, FileArea } from '../../device/files/contract';
 
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 64 * 1024;
 
 export type Sink = (chunk: Uint8Array) => Promise<void>;
 

@@ -73,7 +73,8 @@ const note = z
     // The text of a body that cannot be read cannot be rebuilt, so the file's own is all that is left of it.
     const plainText = body.type === 'doc' ? plainTextOf(body) : fields.plainText;
     if (typeof plainText === 'string') {
-      return { ...fields, plainText: storable(plainText), attachmentIds: attachmentIdsOf(body) };
+      // After a spread, V8 would keep a new shape in memory for each note.
+      return Object.assign(fields, { plainText: storable(plainText), attachmentIds: attachmentIdsOf(body) });
     }
     context.addIssue({
       code: 'custom',

@@ -1,7 +1,8 @@
 import { chunk } from 'es-toolkit/array';
 import { z } from 'zod';
+import { importTransaction } from '../../db/bulkTransactions';
 import type { Database, Sql } from '../../db/driver/contract';
-import { importNotes, importTransaction } from '../../db/noteWrites';
+import { importNotes } from '../../db/noteWrites';
 import { writeSettings } from '../../db/settingsTable';
 import { upsertRows } from '../../db/upsert';
 import type { Instant } from '../../model/entities';

@@ -1,9 +1,9 @@
 import { ownPathsOfStaged, readStaged, stagedBytes, type RestoreMode } from '../../db/backup/staging';
 import { cancelOlderReminders, emptyLog, eraseLists, uniteNamesakes } from '../../db/backup/tidying';
 import { mediaPaths } from '../../db/attachmentTable';
+import { importTransaction, mergeTransaction } from '../../db/bulkTransactions';
 import type { Database, Sql } from '../../db/driver/contract';
 import { listFolders } from '../../db/folderTable';
-import { importTransaction } from '../../db/noteWrites';
 import { readSettings, writeSettings } from '../../db/settingsTable';
 import type { Instant } from '../../model/entities';
 import type { Settings } from '../../model/settings';
@@ -80,7 +80,8 @@ export async function switchOver(db: Database, change: Switch): Promise<void> {
       places.set(file.path, await placeFile(file));
       await job.advance(1);
     }
-    await importTransaction(db, (tx) => storeStaged(tx, change, places));
+    const transaction = change.mode === 'merge' ? mergeTransaction : importTransaction;
+    await transaction(db, (tx) => storeStaged(tx, change, places));
   } finally {
     // A file that was there before may belong to a database that will not open, and so have no row in this one.
     const added = files.flatMap(({ path, isAlreadyThere }) => (!isAlreadyThere && places.get(path)) || []);

@@ -1,3 +1,4 @@
+import { chunk as inGroups } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import { readSnapshot } from '../../db/backup/snapshot';
 import type { Sql, SqlValue } from '../../db/driver/contract';
@@ -11,6 +12,9 @@ import { checkItemSize } from './limits';
 
 /** A restore takes any body that comes with its text, so the real ones need not be parsed to check a note. */
 const ANY_BODY = { bodyJson: '{"type":"doc"}' };
+
+/** A long string stays in memory well after its use. */
+const ITEMS_PER_WRITE = 10;
 
 /** A column's value as `data.json` spells it. */
 function fieldOf(value: SqlValue, column: string): unknown {
@@ -37,8 +41,10 @@ export async function writeData(sql: Sql, settings: Settings, job: Job, sink: Si
     await readSnapshot(sql, name, async (rows, bytes) => {
       const items = rows.map((row) => mapValues(row, fieldOf));
       for (const item of items) checker.read(name, { ...item, ...ANY_BODY });
-      await write(separator + items.map((item) => JSON.stringify(item)).join(',\n'));
-      separator = ',\n';
+      for (const group of inGroups(items, ITEMS_PER_WRITE)) {
+        await write(separator + group.map((item) => JSON.stringify(item)).join(',\n'));
+        separator = ',\n';
+      }
       await job.advance(bytes);
     });
     await write(']');

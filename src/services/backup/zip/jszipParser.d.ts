@@ -6,7 +6,28 @@ declare module 'jszip/lib/zipEntries' {
     index: number;
     readInt(size: number): number;
     checkIndex(index: number): void;
+    readAndCheckSignature(signature: string): boolean;
   }
+
+  export interface LoadOptions {
+    decodeFileName(bytes: Uint8Array): string;
+  }
+
+  export default class ZipEntries {
+    constructor(options: LoadOptions);
+    loadOptions: LoadOptions;
+    reader: Reader;
+    zip64: boolean | undefined;
+    centralDirOffset: number;
+    centralDirRecords: number;
+    prepareReader(bytes: Uint8Array): void;
+    checkSignature(signature: string): void;
+    readEndOfCentral(): void;
+  }
+}
+
+declare module 'jszip/lib/zipEntry' {
+  import type { LoadOptions, Reader } from 'jszip/lib/zipEntries';
 
   export interface Unpacker {
     on(event: 'data', listener: (chunk: { data: Uint8Array }) => void): void;
@@ -14,7 +35,10 @@ declare module 'jszip/lib/zipEntries' {
     flush(): void;
   }
 
-  export interface Entry {
+  export default class Entry {
+    constructor(archive: { zip64: boolean | undefined }, options: LoadOptions);
+    /** Fills in the numbers below it. */
+    readCentralPart(reader: Reader): void;
     crc32: number;
     compressedSize: number;
     uncompressedSize: number;
@@ -27,17 +51,5 @@ declare module 'jszip/lib/zipEntries' {
     fileName: Uint8Array;
     fileNameStr: string;
     decompressed: { compression: { magic: string; uncompressWorker(): Unpacker } };
-  }
-
-  export default class ZipEntries {
-    constructor(options: { decodeFileName(bytes: Uint8Array): string });
-    reader: Reader;
-    files: Entry[];
-    centralDirOffset: number;
-    centralDirRecords: number;
-    prepareReader(bytes: Uint8Array): void;
-    checkSignature(signature: string): void;
-    readEndOfCentral(): void;
-    readCentralDir(): void;
   }
 }

@@ -1,4 +1,5 @@
-import ZipEntries, { type Entry } from 'jszip/lib/zipEntries';
+import ZipEntries from 'jszip/lib/zipEntries';
+import Entry from 'jszip/lib/zipEntry';
 import type { ChunkReader } from '../../../device/files/contract';
 import { Refusal } from '../../../model/refusal';
 import type { Job } from '../job';
@@ -6,6 +7,7 @@ import { checkZipSize } from '../limits';
 import type { ZipEntry } from './pourEntry';
 
 const LOCAL_SIGNATURE = 'PK\x03\x04';
+const CENTRAL_SIGNATURE = 'PK\x01\x02';
 const LOCAL_HEADER_BYTES = 30;
 const CENTRAL_HEADER_BYTES = 46;
 const STORED = '\0\0';
@@ -28,9 +30,9 @@ function showPart(parser: ZipEntries, start: number, bytes: Uint8Array): void {
 }
 
 /** Runs a step of the parser, and turns its complaint into a refusal. */
-function parsing(step: () => void): void {
+function parsing<Result>(step: () => Result): Result {
   try {
-    step();
+    return step();
   } catch (failure) {
     throw new Refusal(
       /Encrypted|compression .* unknown/.test(String(failure)) ? 'backupLocked' : 'backupIncomplete',
@@ -38,7 +40,7 @@ function parsing(step: () => void): void {
   }
 }
 
-/** Has the parser list the entries, and returns the bytes of that list. */
+/** Shows the parser the list of entries, and returns its bytes. */
 async function readDirectory(parser: ZipEntries, file: ChunkReader): Promise<Uint8Array> {
   const isZip = textOf(await file.read(0, 2)) === 'PK';
   if (!isZip) throw new Refusal('backupNotZip');
@@ -51,8 +53,6 @@ async function readDirectory(parser: ZipEntries, file: ChunkReader): Promise<Uin
   if (start < 0 || file.size - start > DIRECTORY_BYTES) throw new Refusal('backupIncomplete');
   const directory = await file.read(start, file.size - start);
   showPart(parser, start, directory);
-  parsing(() => parser.readCentralDir());
-  if (parser.files.length !== parser.centralDirRecords) throw new Refusal('backupIncomplete');
   return directory;
 }
 
@@ -95,9 +95,11 @@ export async function listZip(file: ChunkReader, job: Job): Promise<ZipEntry[]> 
   const directory = await readDirectory(parser, file);
   const entries: ZipEntry[] = [];
   let nameAt = CENTRAL_HEADER_BYTES;
-  // The parser's entries are large, so each is let go once it has been read.
-  const unread = parser.files.reverse();
-  for (let entry = unread.pop(); entry; entry = unread.pop()) {
+  // The parser's entries are large, so only one is made at a time.
+  const { reader, zip64, loadOptions } = parser;
+  while (parsing(() => reader.readAndCheckSignature(CENTRAL_SIGNATURE))) {
+    const entry = new Entry({ zip64 }, loadOptions);
+    parsing(() => entry.readCentralPart(reader));
     entries.push(await locate(parser, file, entry));
     // No checksum covers a name, and a damaged one would pass for a missing file. But each is stored twice.
     if (entry.fileName.some((byte, index) => byte !== directory[nameAt + index])) {
@@ -107,5 +109,6 @@ export async function listZip(file: ChunkReader, job: Job): Promise<ZipEntry[]> 
       entry.fileName.length + entry.extraFieldsLength + entry.fileCommentLength + CENTRAL_HEADER_BYTES;
     await job.advance(0);
   }
+  if (entries.length !== parser.centralDirRecords) throw new Refusal('backupIncomplete');
   return entries;
 }

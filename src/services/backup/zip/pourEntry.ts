@@ -1,5 +1,5 @@
 import { buf as addToChecksum } from 'crc-32';
-import type { Unpacker } from 'jszip/lib/zipEntries';
+import type { Unpacker } from 'jszip/lib/zipEntry';
 import type { ChunkReader } from '../../../device/files/contract';
 import { Refusal } from '../../../model/refusal';
 import { pourRange, type Sink, type Source } from '../chunks';
