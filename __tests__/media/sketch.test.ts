@@ -2,9 +2,18 @@
 import '@shopify/react-native-skia/jestSetup';
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import fc from 'fast-check';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { DryInk } from '../../src/device/dryInk';
 import { pngOf } from '../../src/device/ink';
-import { historyAfter, NO_HISTORY, parseSketch, strokesAfter, type Stroke } from '../../src/model/sketch';
+import {
+  historyAfter,
+  NO_HISTORY,
+  parseSketch,
+  strokesAfter,
+  TOOLS,
+  type Stroke,
+} from '../../src/model/sketch';
 import { launchApp, onPhoneNotebook, tap } from '../support/app';
 import { phoneDisk } from '../support/phoneDisk';
 import { storedFiles } from '../support/phoneMedia';
@@ -71,6 +80,42 @@ it.each([
   const onePixel = { width: 1, height: 1, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
   const at = (x: number, y: number) => [...image.readPixels(x, y, onePixel)];
   expect([at(30, 20), at(70, 20), at(50, 45), at(50, 70)]).toEqual([[0, 0, 0, 255], blank, blank, marked]);
+});
+
+it('makes the same picture from dried ink as from the strokes, through any undo, redo and clear', () => {
+  const stroke = fc.tuple(fc.nat(100), fc.constantFrom(...TOOLS)).map(([y, tool]) => line(y, { tool }));
+  const bursts = fc.oneof(
+    fc.array(stroke, { maxLength: 40, size: 'max' }),
+    fc.tuple(fc.nat(20), fc.constantFrom('undo', 'redo')).map(([times, act]) => Array(times).fill(act)),
+    fc.constant(['clear']),
+  );
+  const check = (work) => {
+    const dryInk = new DryInk();
+    let history = NO_HISTORY;
+    const sketch = () => sheetOf(strokesAfter([saved], history));
+    for (const burst of work) {
+      for (const step of burst) {
+        history = historyAfter(history, step);
+        dryInk.inkOf(sketch());
+      }
+      expect(pngOf(dryInk.inkOf(sketch()))).toBe(pngOf(sketch()));
+    }
+    dryInk.release();
+  };
+  fc.assert(fc.property(fc.array(bursts), check), { seed: 1, numRuns: 20 });
+});
+
+it('draws only the latest strokes of a full sheet for a new stroke or an Undo', () => {
+  const strokes = Array.from({ length: 550 }, (_, index) => line(index % 100));
+  const dryInk = new DryInk();
+  dryInk.inkOf(sheetOf(strokes.slice(0, 500)));
+  const traced = jest.spyOn(Skia.PathBuilder, 'Make');
+  for (let count = 501; count <= 550; count++) {
+    for (const shown of [count, count - 5, count])
+      expect(dryInk.inkOf(sheetOf(strokes.slice(0, shown))).strokes.length).toBeLessThanOrEqual(16);
+  }
+  expect(traced).toHaveBeenCalledTimes(45);
+  traced.mockRestore();
 });
 
 it('keeps the strokes on the board when the disk is full, and saves them once there is room', async () => {

@@ -7,6 +7,7 @@ import {
   StrokeCap,
   StrokeJoin,
   type SkCanvas,
+  type SkImage,
   type SkPaint,
   type SkPath,
   type SkPicture,
@@ -14,6 +15,11 @@ import {
 import type { Size } from '../model/media';
 import { Refusal } from '../model/refusal';
 import type { Brush, Sketch, Stroke, Tool } from '../model/sketch';
+
+/** A sheet whose older strokes may already be an image, which lies `under` the rest. */
+export interface Ink extends Sketch {
+  under?: SkImage;
+}
 
 const NIBS: Record<Tool, { spread: number; opacity: number }> = {
   pen: { spread: 1, opacity: 1 },
@@ -46,44 +52,51 @@ function pathThrough(points: Stroke['points']): SkPath {
   return path;
 }
 
-const recorded = new WeakMap<Stroke, SkPicture>();
-
-/** Each stroke is traced once, however many are drawn after it. */
-function pictureOfStroke(stroke: Stroke): SkPicture {
-  const picture =
-    recorded.get(stroke) ??
-    createPicture((canvas) => {
-      const [path, paint] = [pathThrough(stroke.points), paintOf(stroke)];
-      canvas.drawPath(path, paint);
-      path.dispose();
-      paint.dispose();
-    });
-  recorded.set(stroke, picture);
-  return picture;
+/** The screen and the saved file are both drawn here. The eraser clears whatever layer it is drawn on. */
+function drawStrokes(canvas: SkCanvas, strokes: Stroke[]): void {
+  for (const stroke of strokes) {
+    const [path, paint] = [pathThrough(stroke.points), paintOf(stroke)];
+    canvas.drawPath(path, paint);
+    path.dispose();
+    paint.dispose();
+  }
 }
 
-/** The same picture serves the screen and the saved file. Its eraser clears whatever layer it is drawn on. */
 export function pictureOf(strokes: Stroke[]): SkPicture {
-  const pictures = strokes.map(pictureOfStroke);
-  return createPicture((canvas) => pictures.forEach((picture) => canvas.drawPicture(picture)));
+  return createPicture((canvas) => drawStrokes(canvas, strokes));
 }
 
-function encoded({ width, height }: Size, format: ImageFormat, draw: (canvas: SkCanvas) => void): string {
+function painted({ width, height }: Size, draw: (canvas: SkCanvas) => void): SkImage {
   const surface = Skia.Surface.Make(width, height);
   if (!surface) throw new Error('There is no memory for the picture');
-  draw(surface.getCanvas());
+  const canvas = surface.getCanvas();
+  canvas.clear(Skia.Color('transparent'));
+  draw(canvas);
   const image = surface.makeImageSnapshot();
+  surface.dispose();
+  return image;
+}
+
+function drawInk(canvas: SkCanvas, { under, strokes }: Ink): void {
+  if (under) canvas.drawImage(under, 0, 0);
+  drawStrokes(canvas, strokes);
+}
+
+export function imageOf(ink: Ink): SkImage {
+  return painted(ink, (canvas) => drawInk(canvas, ink));
+}
+
+function encoded(size: Size, format: ImageFormat, draw: (canvas: SkCanvas) => void): string {
+  const image = painted(size, draw);
   const base64 = image.encodeToBase64(format);
   image.dispose();
-  surface.dispose();
   return base64;
 }
 
 /** A PNG in base64, on `paper` or else transparent. */
-export function pngOf(sketch: Sketch, paper?: string): string {
-  return encoded(sketch, ImageFormat.PNG, (canvas) => {
-    canvas.clear(Skia.Color('transparent'));
-    canvas.drawPicture(pictureOf(sketch.strokes));
+export function pngOf(ink: Ink, paper?: string): string {
+  return encoded(ink, ImageFormat.PNG, (canvas) => {
+    drawInk(canvas, ink);
     // The paper goes in last and underneath, out of the eraser's reach.
     if (paper) canvas.drawColor(Skia.Color(paper), BlendMode.DstOver);
   });

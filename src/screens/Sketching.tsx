@@ -10,7 +10,7 @@ import { ScreenFrame, TitleBar } from '../components/ScreenFrame';
 import { WordButton } from '../components/WordButton';
 import { useGuardedExit } from '../hooks/useCaptureScreens';
 import { useLastStep } from '../hooks/useLastStep';
-import { useSavedDrawing, useSketchSaving, type SketchJob } from '../hooks/useSketch';
+import { useInk, useSavedDrawing, useSketchSaving, type SketchJob } from '../hooks/useSketch';
 import { explainFailure } from '../i18n/failures';
 import {
   hasInk,
@@ -38,6 +38,7 @@ function Board(job: SketchJob): ReactNode {
     () => ({ ...opened, strokes: strokesAfter(opened.strokes, history) }),
     [opened, history],
   );
+  const ink = useInk(sketch);
   const isWorthSaving = job.saved ? history.done > 0 : hasInk(sketch.strokes);
 
   const back = async (): Promise<void> => {
@@ -53,7 +54,7 @@ function Board(job: SketchJob): ReactNode {
     disabled: sketch.strokes.length === 0,
     onPress: () => act('clear'),
   };
-  const sheet = <InkSheet sketch={sketch} brush={brush} onStroke={act} />;
+  const sheet = <InkSheet ink={ink} brush={brush} onStroke={act} />;
   return (
     <ScreenFrame ground="surface">
       <TitleBar title={t(`media.kinds.${job.kind}`)} onBack={back}>
@@ -76,7 +77,7 @@ function Board(job: SketchJob): ReactNode {
         <WordButton
           label={t(isDrawing ? 'common.save' : 'common.done')}
           disabled={!isWorthSaving || saving.isPending || saving.isSuccess}
-          onPress={() => finishWith(() => saving.mutateAsync(sketch))}
+          onPress={() => finishWith(() => saving.mutateAsync([sketch, ink]))}
         />
       </TitleBar>
       <View style={[styles.desk, { backgroundColor: palette.background }]}>

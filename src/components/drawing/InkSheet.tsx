@@ -1,25 +1,27 @@
-import { Canvas, Group, Picture } from '@shopify/react-native-skia';
+import { Canvas, FilterMode, Group, Image, MipmapMode, Picture } from '@shopify/react-native-skia';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { pictureOf } from '../../device/ink';
-import type { Brush, Sketch, Stroke } from '../../model/sketch';
+import { pictureOf, type Ink } from '../../device/ink';
+import type { Brush, Stroke } from '../../model/sketch';
 import { MEDIA_GROUNDS } from '../../theme/mediaColours';
 import { usePalette } from '../../theme/themes';
 
+const SMOOTH = { filter: FilterMode.Linear, mipmap: MipmapMode.Nearest };
+
 interface InkSheetProps {
-  sketch: Sketch;
+  ink: Ink;
   brush: Brush;
   onStroke: (stroke: Stroke) => void;
 }
 
-function Paper({ sketch, brush, onStroke, scale }: InkSheetProps & { scale: number }): ReactNode {
+function Paper({ ink, brush, onStroke, scale }: InkSheetProps & { scale: number }): ReactNode {
   const { t } = useTranslation();
   const { outlineVariant } = usePalette();
   const points = useRef<Stroke['points']>([]);
   const [wetStroke, setWetStroke] = useState<Stroke>();
-  const dryInk = useMemo(() => pictureOf(sketch.strokes), [sketch.strokes]);
+  const freshInk = useMemo(() => pictureOf(ink.strokes), [ink.strokes]);
 
   const drawing = useMemo(() => {
     const reach = ({ x, y }: { x: number; y: number }): void => {
@@ -43,7 +45,7 @@ function Paper({ sketch, brush, onStroke, scale }: InkSheetProps & { scale: numb
       .onFinalize(lift);
   }, [brush, scale, onStroke]);
 
-  const size = { width: sketch.width * scale, height: sketch.height * scale };
+  const size = { width: ink.width * scale, height: ink.height * scale };
   return (
     <GestureDetector gesture={drawing}>
       <View
@@ -54,7 +56,8 @@ function Paper({ sketch, brush, onStroke, scale }: InkSheetProps & { scale: numb
       >
         <Canvas style={size}>
           <Group layer transform={[{ scale }]}>
-            <Picture picture={dryInk} />
+            {ink.under && <Image image={ink.under} width={ink.width} height={ink.height} sampling={SMOOTH} />}
+            <Picture picture={freshInk} />
             {wetStroke && <Picture picture={pictureOf([wetStroke])} />}
           </Group>
         </Canvas>
@@ -65,7 +68,7 @@ function Paper({ sketch, brush, onStroke, scale }: InkSheetProps & { scale: numb
 
 /** A sheet to draw on with a finger, as large as its room allows. */
 export function InkSheet(props: InkSheetProps): ReactNode {
-  const { width, height } = props.sketch;
+  const { width, height } = props.ink;
   const [scale, setScale] = useState(0);
   return (
     <View
