@@ -24,7 +24,8 @@ export const outbox: Outbox = {
       name: 'print',
       srcdoc: html,
     }));
-    frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
+    // Without a width, each letter would be laid out on a line of its own.
+    frame.style.cssText = 'position: fixed; width: 8in; height: 0; border: 0; visibility: hidden';
     await new Promise((resolve) => document.body.appendChild(frame).addEventListener('load', resolve));
     // "Save as PDF" names the file after the outer page.
     const appTitle = document.title;
