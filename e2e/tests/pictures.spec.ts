@@ -1,5 +1,6 @@
 import { expect, test } from '../fixtures/media';
 import { drawnPicture, mediaFiles, readPicture } from '../support/media';
+import { htmlPrintedBy, printToPdf } from '../support/pdf';
 import { fillDisk } from '../support/storage';
 
 const SMALL = { width: 640, height: 480 };
@@ -148,4 +149,19 @@ test('only pictures near the view are loaded, and a search opens at its match be
   await expect(media.body.locator('mark')).toBeInViewport();
   await expect(media.body.locator('img[alt]').first()).not.toHaveAttribute('src');
   expect(await media.body.locator('img[src]').count()).toBeLessThan(10);
+});
+
+test('a long screenshot is wide and sharp enough to read, in the note and in its PDF', async ({
+  page,
+  home,
+  media,
+}) => {
+  await home.startNote();
+  await media.insertPictures(await drawnPicture(page, { width: 1080, height: 9000 }));
+  expect(await media.shownPicture('Image')).toBe(720);
+  const { width, height } = await media.body.getByRole('img').boundingBox();
+  expect(width).toBeGreaterThan(340);
+  expect(height / width).toBeCloseTo(9000 / 1080, 1);
+  const { images } = await printToPdf(page, await htmlPrintedBy(page, () => media.more('Export PDF')));
+  expect(images).toHaveLength(3);
 });

@@ -87,6 +87,11 @@
 
 /* Pictures */
 
+/* A tall image, such as a screenshot, keeps a phone's width so that it can be read. */
+.media[data-look='image'] {
+  --tallest: clamp(420px, 360px * var(--height) / var(--width), var(--height) * 1px);
+}
+
 .media:is([data-look='image'], [data-look='drawing'], [data-look='signature']) {
   width: min(100%, var(--width) * 1px, var(--tallest) * var(--width) / var(--height));
   min-width: 120px;

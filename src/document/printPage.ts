@@ -8,7 +8,8 @@ export const PAGE_MARGIN_POINTS = 48;
 export interface Figure {
   label: string;
   picture?: string;
-  isSmall?: boolean;
+  /** A tall picture goes on over several pages, where it would be too narrow to read on one. */
+  shape?: 'small' | 'tall';
 }
 
 export interface Printable {
@@ -43,11 +44,12 @@ hr { margin: 12pt 0; border: 0; border-top: 1px solid #d1d5db; }
 img, aside { break-inside: avoid; }
 img { display: block; max-width: 100%; max-height: 8in; margin: 6pt 0; }
 .small { max-width: 3in; max-height: 2in; }
+.tall { max-width: 3in; max-height: none; break-inside: auto; }
 `;
 
-function figureHtml({ label, picture, isSmall }: Figure): string {
+function figureHtml({ label, picture, shape }: Figure): string {
   if (!picture) return `<aside>${escape(label)}</aside>`;
-  return `<img${isSmall ? ' class="small"' : ''} alt="${escape(label)}" src="${escape(picture)}">`;
+  return `<img${shape ? ` class="${shape}"` : ''} alt="${escape(label)}" src="${escape(picture)}">`;
 }
 
 /** A note as one HTML page for printing. It runs no script and loads nothing. */

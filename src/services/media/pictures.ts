@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { cache, documents } from '../../device/files';
 import { newId } from '../../device/ids';
 import type { DecodedPicture, EncodedType } from '../../device/pictures/contract';
@@ -8,6 +9,9 @@ import type { NameFile } from './files';
 
 /** A preview is as sharp as a phone's screen, and light enough to send to the editor page. */
 const PREVIEW = { pixels: 1440, bytes: 500_000 };
+
+/** A tall picture, such as a long screenshot, gets a longer preview, which keeps it this wide. */
+const TALL_PREVIEW = { width: 720, mostPixels: 16_000 };
 
 /** How the formats that every WebView shows begin. A file's name and stated type are often wrong. */
 const SIGNATURES: [RegExp, string][] = [
@@ -31,8 +35,11 @@ const encodingFor = (mimeType = ''): EncodedType =>
 
 const isTooLarge = (bytes: number | null): boolean => (bytes ?? 0) > LIMITS.fullSizeImageBytes;
 
+const previewPixels = ({ width, height }: Size): number =>
+  clamp((TALL_PREVIEW.width * height) / width, PREVIEW.pixels, TALL_PREVIEW.mostPixels);
+
 const isOwnPreview = (size: Size, bytes: number): boolean =>
-  bytes <= PREVIEW.bytes && longestSide(size) <= LIMITS.downscaledImagePixels;
+  bytes <= PREVIEW.bytes && longestSide(size) <= Math.max(LIMITS.downscaledImagePixels, previewPixels(size));
 
 export async function withDecoded<Result>(
   uri: string,
@@ -73,7 +80,9 @@ export async function settlePicture(
   return withDecoded(await documents.address(arrival), async (picture) => {
     const shrunk = (limit: number): Promise<StoredPicture> =>
       storeShrunk(picture, limit, encodingFor(mimeType), nameFile);
-    const thumbnailUri = isOwnPreview(picture, bytes) ? null : (await shrunk(PREVIEW.pixels)).localUri;
+    const thumbnailUri = isOwnPreview(picture, bytes)
+      ? null
+      : (await shrunk(previewPixels(picture))).localUri;
     if (isTooLarge(bytes) || !mimeType) {
       let converted = await shrunk(isTooLarge(bytes) ? LIMITS.downscaledImagePixels : Infinity);
       // A HEIC photo doubles in size as a JPEG.
@@ -90,10 +99,11 @@ export async function settlePicture(
   });
 }
 
-function shrunkDataUri(address: string, mimeType: EncodedType, pixels = PREVIEW.pixels): Promise<string> {
+function shrunkDataUri(address: string, mimeType: EncodedType, pixels?: number): Promise<string> {
   return withDecoded(address, async (picture) => {
     const path = `preview-${newId()}`;
-    await cache.takeIn(await picture.encode(shrunkTo(picture, pixels), mimeType), path, 'move');
+    const size = shrunkTo(picture, pixels ?? previewPixels(picture));
+    await cache.takeIn(await picture.encode(size, mimeType), path, 'move');
     return `data:${mimeType};base64,${await cache.readBase64(path).finally(() => cache.remove(path))}`;
   });
 }

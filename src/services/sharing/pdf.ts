@@ -9,8 +9,14 @@ export type FigureLabels = Record<AttachmentKind | 'missing', string>;
 /** The page reaches the system as one string, so its pictures share about this many characters. */
 const ROOM_FOR_PICTURES = 10_000_000;
 const SMALLER_SIDES = [1024, 720, 480, 320];
+const TALL_RATIO = 3;
 
 const isPicture = ({ kind }: Attachment): boolean => kind !== 'audio' && kind !== 'video';
+
+function shapeOf({ kind, width, height }: Attachment): Figure['shape'] {
+  if (kind === 'signature') return 'small';
+  return width && height && height > TALL_RATIO * width ? 'tall' : undefined;
+}
 
 async function pictureWithin(room: number, media: Attachment): Promise<string> {
   let picture = await previewDataUri(media);
@@ -24,7 +30,7 @@ async function figureOf(media: Attachment, room: number, labels: FigureLabels): 
   const label = labels[kind];
   if (!isPicture(media)) return { label: durationMs === null ? label : `${label} · ${clockOf(durationMs)}` };
   return pictureWithin(room, media).then(
-    (picture) => ({ label, picture, isSmall: kind === 'signature' }),
+    (picture) => ({ label, picture, shape: shapeOf(media) }),
     () => ({ label: `${label} · ${labels.missing}` }),
   );
 }
