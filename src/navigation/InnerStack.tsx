@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, memo, Suspense, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { BottomBar, type Section } from '../components/BottomBar';
+import { onDemand } from '../components/onDemand';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { useBackButton } from '../hooks/useBackButton';
 import { Folders } from '../screens/Folders';
@@ -14,22 +15,22 @@ import { useMotionMs } from '../theme/motion';
 import type { InnerRoutes, InnerScreen } from './routes';
 import { useIsHomePainted } from './useIsHomePainted';
 
-const Calendar = lazy(() => import('../screens/Calendar'));
-const Plans = lazy(() => import('../screens/Plans'));
-const Settings = lazy(() => import('../screens/Settings'));
-const TodoList = lazy(() => import('../screens/TodoList'));
+const Calendar = onDemand(() => import('../screens/Calendar'));
+const Plans = onDemand(() => import('../screens/Plans'));
+const Settings = onDemand(() => import('../screens/Settings'));
+const TodoList = onDemand(() => import('../screens/TodoList'));
 const ReminderWatch = lazy(() => import('./ReminderWatch'));
 
 const { Group, Navigator, Screen } = createNativeStackNavigator<InnerRoutes>();
 
-/** A screen that may still be loading. The navigator answers a phone's Back by itself, but not a browser's. */
+/** The navigator answers a phone's Back by itself, but not a browser's. */
 function StackedScreen({ children }: { children: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const isHome = useRoute().name === 'Home';
   const isUnderEditor = useEditorState(({ isShown }) => isShown);
   const isOnTop = useIsFocused() && !isUnderEditor;
   useBackButton(navigation.goBack, Platform.OS === 'web' && isOnTop && !isHome);
-  return <Suspense>{children}</Suspense>;
+  return children;
 }
 
 /** A screen of the bottom bar. The others lie directly over Home, so Back leads there from any of them. */

@@ -2,15 +2,16 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, useMemo, type ReactNode } from 'react';
 import { useTheme } from 'react-native-paper';
+import { onDemand } from '../components/onDemand';
 import { loadCanvasEngine } from '../device/canvasEngine';
 import { useMotionMs } from '../theme/motion';
 import { CoveringFrame } from './CoveringFrame';
 import type { OuterRoutes } from './routes';
 import { Workspace } from './Workspace';
 
-const AudioRecorder = lazy(() => import('../screens/AudioRecorder'));
-const VideoRecorder = lazy(() => import('../screens/VideoRecorder'));
-const Scan = lazy(() => import('../screens/Scan'));
+const AudioRecorder = onDemand(() => import('../screens/AudioRecorder'));
+const VideoRecorder = onDemand(() => import('../screens/VideoRecorder'));
+const Scan = onDemand(() => import('../screens/Scan'));
 const Sketching = lazy(() => loadCanvasEngine().then(() => import('../screens/Sketching')));
 
 const { Group, Navigator, Screen } = createNativeStackNavigator<OuterRoutes>();

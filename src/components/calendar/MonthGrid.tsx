@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
@@ -42,7 +42,7 @@ interface MonthGridProps {
   onChoose: (day: Day) => void;
 }
 
-export function MonthGrid({ day, dots, onChoose }: MonthGridProps): ReactNode {
+export const MonthGrid = memo(function MonthGrid({ day, dots, onChoose }: MonthGridProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const today = useToday();
@@ -95,7 +95,7 @@ export function MonthGrid({ day, dots, onChoose }: MonthGridProps): ReactNode {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: 6, paddingBottom: 6, borderBottomWidth: StyleSheet.hairlineWidth },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -19,11 +19,10 @@ const BAR_TONES = { active: 'primary', achieved: 'success', archived: 'outline' 
 
 interface GoalCardProps {
   goal: Goal;
-  onEdit: () => void;
-  onOptions: () => void;
+  onOpen: (sheet: { name: 'form' | 'options'; id: string }) => void;
 }
 
-export function GoalCard({ goal, onEdit, onOptions }: GoalCardProps): ReactNode {
+export const GoalCard = memo(function GoalCard({ goal, onOpen }: GoalCardProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const transitionDuration = useMotionMs();
@@ -37,7 +36,7 @@ export function GoalCard({ goal, onEdit, onOptions }: GoalCardProps): ReactNode 
       <View style={[styles.row, styles.heading]}>
         <Pressable
           role="button"
-          onPress={onEdit}
+          onPress={() => onOpen({ name: 'form', id })}
           style={({ pressed }) => [styles.title, pressed && styles.held]}
         >
           <Text variant="titleMedium" numberOfLines={3}>
@@ -49,7 +48,7 @@ export function GoalCard({ goal, onEdit, onOptions }: GoalCardProps): ReactNode 
           size={20}
           color={palette.onSurfaceVariant}
           label={t('todos.options', { name: title })}
-          onPress={onOptions}
+          onPress={() => onOpen({ name: 'options', id })}
         />
       </View>
       <View style={styles.row}>
@@ -87,7 +86,7 @@ export function GoalCard({ goal, onEdit, onOptions }: GoalCardProps): ReactNode 
       </View>
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },

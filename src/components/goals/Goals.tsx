@@ -52,11 +52,7 @@ export function Goals(): ReactNode {
         renderItem={({ item }) => (
           <>
             {item === firstArchived && <GroupLabel>{t('goals.states.archived')}</GroupLabel>}
-            <GoalCard
-              goal={item}
-              onEdit={() => setSheet({ name: 'form', id: item.id })}
-              onOptions={() => setSheet({ name: 'options', id: item.id })}
-            />
+            <GoalCard goal={item} onOpen={setSheet} />
           </>
         )}
         whenEmpty={<EmptyNotice icon="flag-outline" title={t('goals.empty')} hint={t('goals.emptyHint')} />}

@@ -1,4 +1,4 @@
-import { lazy, Suspense, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
@@ -11,9 +11,10 @@ import { useMediaBlocks } from '../../hooks/useMediaBlocks';
 import { addressOfBlock } from '../../services/media/blocks';
 import { useNotebook } from '../../store/notebook';
 import { showFailure } from '../../store/notices';
+import { onDemand } from '../onDemand';
 import type { Screening } from './InlineVideo';
 
-const InlineVideo = lazy(() => import('./InlineVideo'));
+const InlineVideo = onDemand(() => import('./InlineVideo'));
 
 /** The video block that was tapped, played over its thumbnail until that leaves the view. */
 function PlayedVideo(): ReactNode {
@@ -42,9 +43,7 @@ function PlayedVideo(): ReactNode {
   if (!screening) return null;
   return (
     <View style={[styles.over, frame]}>
-      <Suspense>
-        <InlineVideo key={screening.uri} screening={screening} onFailure={() => setScreening(undefined)} />
-      </Suspense>
+      <InlineVideo key={screening.uri} screening={screening} onFailure={() => setScreening(undefined)} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { lazy, Suspense, useCallback, useMemo, useState, type ReactNode, type Ref } from 'react';
+import { useCallback, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
@@ -7,11 +7,12 @@ import type { ListedItem } from '../../db/todoItemTable';
 import { useArranging, useItemRemoval } from '../../hooks/useTodos';
 import { useMotionMs } from '../../theme/motion';
 import { MenuSheet, type MenuEntry } from '../MenuSheet';
+import { onDemand } from '../onDemand';
 import { ItemForm } from './ItemForm';
 import { nudge, TodoRow } from './TodoRow';
 import { useListEnd, type ListEnd } from './useListEnd';
 
-const ReminderSheet = lazy(() => import('../reminders/ReminderSheet'));
+const ReminderSheet = onDemand(() => import('../reminders/ReminderSheet'));
 
 /**
  * The list learns where a row is when that is laid out. A browser does not report one that only moved, so there
@@ -109,11 +110,9 @@ export function TodoRows({ ref, listId, items }: TodoRowsProps): ReactNode {
         <MenuSheet title={chosen.text} entries={optionsOf(chosen)} onClose={close} />
       )}
       {chosen && sheet?.name === 'form' && <ItemForm item={chosen} onClose={close} />}
-      <Suspense>
-        {chosen && sheet?.name === 'reminder' && (
-          <ReminderSheet owner={{ kind: 'todoItem', id: chosen.id }} onClose={close} />
-        )}
-      </Suspense>
+      {chosen && sheet?.name === 'reminder' && (
+        <ReminderSheet owner={{ kind: 'todoItem', id: chosen.id }} onClose={close} />
+      )}
     </>
   );
 }
