@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { outOfReach } from '../components/access';
@@ -41,7 +41,8 @@ export function Workspace(): ReactNode {
         testID="editor-pane"
         {...outOfReach(isShown && isCovered)}
         aria-hidden={!isShown || isCovered}
-        pointerEvents={isShown ? 'auto' : 'none'}
+        // iOS may refuse the keyboard to a view that takes no taps, and it lets them through an unseen one anyway.
+        pointerEvents={isShown || Platform.OS === 'ios' ? 'auto' : 'none'}
         style={[
           StyleSheet.absoluteFill,
           isShown ? SHOWN : PUT_AWAY,
