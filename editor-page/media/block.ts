@@ -3,7 +3,7 @@ import type { BlockFacts, BlockLabels } from '../../src/document/bridge/media';
 import type { AttachmentKind } from '../../src/model/entities';
 import { tellHost } from '../host';
 import { audioFace } from './audio';
-import { button, element, icon, type BlockFace, type BlockSetting } from './parts';
+import { element, removalButton, type BlockFace, type BlockSetting } from './parts';
 import { pictureFace } from './picture';
 import { videoFace } from './video';
 
@@ -47,7 +47,7 @@ export class MediaBlock implements NodeView {
     const { dom } = this;
     this.drawn.abort();
     const { signal } = (this.drawn = new AbortController());
-    const removeButton = button(labels.remove, this.remove, icon('remove'));
+    const removeButton = removalButton(labels.remove, this.remove);
     const explain = (trouble: string): void => {
       this.drawn.abort();
       this.draw('trouble', {

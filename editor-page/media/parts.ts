@@ -1,4 +1,5 @@
 import type { BlockFacts, BlockLabels, Playback } from '../../src/document/bridge/media';
+import { DOUBLE_TAP_MS } from '../../src/model/taps';
 
 /** What a block is drawn from. `signal` aborts when it is redrawn or leaves the note. */
 export interface BlockSetting {
@@ -44,4 +45,16 @@ export function button(label: string, onPress: () => void, ...children: (Node | 
   // The cursor and the keyboard stay as they are.
   made.addEventListener('mousedown', (event) => event.preventDefault());
   return made;
+}
+
+let removedAt = -Infinity;
+
+/** The next block's cross slides under the finger, where the second half of a double tap would land on it. */
+export function removalButton(label: string, remove: () => void): HTMLElement {
+  const removeOnce = (): void => {
+    if (performance.now() - removedAt < DOUBLE_TAP_MS) return;
+    remove();
+    removedAt = performance.now();
+  };
+  return button(label, removeOnce, icon('remove'));
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '../theme/ThemeRoot';
 import { usePalette } from '../theme/themes';
 import { TYPE_SCALE } from '../theme/typography';
+import { pressableAs } from './access';
 import { Glyph } from './Glyph';
 
 /** Not counting the system's home bar under it. */
@@ -40,7 +41,7 @@ export function BottomBar({ current, onChoose }: BottomBarProps): ReactNode {
         return (
           <Pressable
             key={name}
-            role="tab"
+            {...pressableAs('tab')}
             aria-label={t(`sections.${name}`)}
             aria-selected={isCurrent}
             onPress={() => isCurrent || onChoose(name)}

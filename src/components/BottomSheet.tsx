@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../theme/motion';
 import { usePalette } from '../theme/themes';
 import { Overlay } from './Overlay';
+import { SecondTapsIgnored } from './TapShield';
 
 interface BottomSheetProps {
   title: string;
@@ -24,6 +25,7 @@ export function BottomSheet({ title, hidesTitle, onClose, buttons, children }: B
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay onClose={onClose} style={[styles.place, { paddingTop: top + 48 }]}>
+      <SecondTapsIgnored />
       <Animated.View
         role="dialog"
         aria-label={title}

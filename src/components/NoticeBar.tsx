@@ -9,6 +9,7 @@ import { useEntrance } from '../theme/motion';
 import { SHADOWS } from '../theme/palettes';
 import { usePalette } from '../theme/themes';
 import { useAnnouncement } from './access';
+import { ignoreSecondTap } from './TapShield';
 import { WordButton } from './WordButton';
 
 const SHORTEST_MS = 4000;
@@ -34,6 +35,7 @@ export function NoticeBar(): ReactNode {
   if (!notice) return null;
 
   const act = (): void => {
+    ignoreSecondTap();
     hideNotice();
     notice.action?.onPress();
   };

@@ -5,6 +5,7 @@ import { usePalette } from '../theme/themes';
 import { INTER } from '../theme/typography';
 import { toggledState } from './access';
 import { Glyph } from './Glyph';
+import { ignoreSecondTap } from './TapShield';
 
 interface PillChipProps {
   label: string;
@@ -42,7 +43,10 @@ export function PillChip({ label, isOn, onPress, icon, iconColor, removal }: Pil
         <Pressable
           role="button"
           aria-label={removal.label}
-          onPress={removal.onPress}
+          onPress={() => {
+            ignoreSecondTap();
+            removal.onPress();
+          }}
           style={({ pressed }) => [styles.target, pressed && styles.held]}
         >
           <Glyph name="close" size={16} color={color} />

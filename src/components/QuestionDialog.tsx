@@ -5,6 +5,7 @@ import { Text } from 'react-native-paper';
 import { useQuestion } from '../store/questions';
 import { usePalette } from '../theme/themes';
 import { Overlay } from './Overlay';
+import { SecondTapsIgnored } from './TapShield';
 import { WordButton } from './WordButton';
 
 /** Shows what `askUser` asks. */
@@ -15,6 +16,7 @@ export function QuestionDialog(): ReactNode {
   if (!asked) return null;
   return (
     <Overlay onClose={() => asked.answer(false)} style={styles.place}>
+      <SecondTapsIgnored />
       <View
         role="alertdialog"
         aria-label={asked.title}

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { IconName } from '../theme/ThemeRoot';
 import { usePalette } from '../theme/themes';
+import { pressableAs } from './access';
 import { Glyph } from './Glyph';
 
 export interface SheetRowProps {
@@ -29,7 +30,7 @@ export function SheetRow({
   const color = isDestructive ? palette.error : palette.onSurface;
   return (
     <Pressable
-      role={role}
+      {...pressableAs(role)}
       aria-label={label}
       aria-checked={isChecked}
       onPress={() => onPress()}

@@ -7,6 +7,7 @@ import { Underlay } from '../components/Overlay';
 import { LoadFailure } from '../components/PagedList';
 import { QuestionDialog } from '../components/QuestionDialog';
 import { ScreenFrame } from '../components/ScreenFrame';
+import { TapShield } from '../components/TapShield';
 import { useLaunch } from '../hooks/useLaunch';
 import { usePreferences } from '../hooks/usePreferences';
 import type { Settings } from '../model/settings';
@@ -21,11 +22,13 @@ void preventAutoHideAsync();
 function Stage({ theme, children }: { theme: Settings['theme']; children: ReactNode }): ReactNode {
   useEffect(() => hideSplash(), []);
   return (
-    <ThemeRoot choice={theme}>
-      {children}
-      <QuestionDialog />
-      <NoticeBar />
-    </ThemeRoot>
+    <TapShield>
+      <ThemeRoot choice={theme}>
+        {children}
+        <QuestionDialog />
+        <NoticeBar />
+      </ThemeRoot>
+    </TapShield>
   );
 }
 

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { pressableAs } from '../components/access';
 import { Goals } from '../components/goals/Goals';
 import { TodoLists } from '../components/todos/TodoLists';
 import type { InnerScreen } from '../navigation/routes';
@@ -19,7 +20,7 @@ export default function Plans({ navigation }: InnerScreen<'Plans'>): ReactNode {
         {TABS.map((tab) => (
           <Pressable
             key={tab}
-            role="tab"
+            {...pressableAs('tab')}
             aria-label={t(`${tab}.title`)}
             aria-selected={tab === shown}
             onPress={() => setShown(tab)}

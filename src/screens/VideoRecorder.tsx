@@ -13,6 +13,7 @@ import { useTake } from '../hooks/useTake';
 import { LIMITS } from '../model/limits';
 import { clockOf } from '../model/media';
 import { Refusal } from '../model/refusal';
+import { DOUBLE_TAP_MS } from '../model/taps';
 import type { OuterScreen } from '../navigation/routes';
 import { compressVideo, roomForClip } from '../services/media/videos';
 import { useNotebook } from '../store/notebook';
@@ -21,8 +22,6 @@ import { MEDIA_GROUNDS } from '../theme/mediaColours';
 import { usePalette } from '../theme/themes';
 
 const TICK_MS = 250;
-/** Stop takes Record's place, where the second half of a double tap would land on it. */
-const DOUBLE_TAP_MS = 500;
 
 function Stopwatch({ isRunning }: { isRunning: boolean }): ReactNode {
   const color = usePalette()[isRunning ? 'error' : 'onSurfaceVariant'];
@@ -77,6 +76,7 @@ export default function VideoRecorder({ route }: OuterScreen<'VideoRecorder'>): 
   };
 
   const isRecording = stage === 'recording';
+  // Stop takes Record's place, where the second half of a double tap would land on it.
   const isJustStarted = !useLagging(isRecording, DOUBLE_TAP_MS) && isRecording;
   const isFilming = isRecording || stage === 'waiting';
   return (

@@ -4,6 +4,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { STROKE_WIDTHS, TOOLS, type Brush } from '../../model/sketch';
 import { INKS } from '../../theme/mediaColours';
 import { usePalette } from '../../theme/themes';
+import { pressableAs } from '../access';
 import { Glyph } from '../Glyph';
 
 const WIDTHS = Object.entries(STROKE_WIDTHS) as [keyof typeof STROKE_WIDTHS, number][];
@@ -28,7 +29,7 @@ function BrushChoice({ label, isChosen, onPress, children }: BrushChoiceProps): 
   const chosen = { borderColor: palette.primary, backgroundColor: palette.primaryContainer };
   return (
     <Pressable
-      role="radio"
+      {...pressableAs('radio')}
       aria-label={label}
       aria-checked={isChosen}
       onPress={onPress}

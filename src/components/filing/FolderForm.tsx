@@ -5,6 +5,7 @@ import { newId } from '../../device/ids';
 import { useFolders, useFolderSaving } from '../../hooks/useFolders';
 import type { Folder } from '../../model/entities';
 import { FOLDER_COLOURS } from '../../theme/palettes';
+import { pressableAs } from '../access';
 import { Glyph } from '../Glyph';
 import { NameSheet } from '../NameSheet';
 
@@ -45,7 +46,7 @@ export function FolderForm({ folder, takesFocus, onSaved, onClose }: FolderFormP
         {COLOURS.map(([name, value]) => (
           <Pressable
             key={name}
-            role="radio"
+            {...pressableAs('radio')}
             aria-label={t(`folders.colours.${name}`)}
             aria-checked={value === color}
             onPress={() => setColour(value)}

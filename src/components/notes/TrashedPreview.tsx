@@ -8,6 +8,7 @@ import { daysLeftInTrash } from '../../model/trash';
 import { usePalette } from '../../theme/themes';
 import { Panel } from '../Panel';
 import { SmallTag } from '../SmallTag';
+import { ignoreSecondTap } from '../TapShield';
 import { WordButton } from '../WordButton';
 
 export function TrashedPreview({ item, trashDays }: { item: TrashedItem; trashDays: number }): ReactNode {
@@ -16,6 +17,10 @@ export function TrashedPreview({ item, trashDays }: { item: TrashedItem; trashDa
   const untrashing = useUntrashing();
   const destroying = useDestroying();
   const snippet = item.kind === 'todoList' ? t('trash.todoList') : item.snippet;
+  const restore = (): void => {
+    ignoreSecondTap();
+    untrashing.mutate(item);
+  };
   return (
     <Panel testID="trashed-item">
       <View style={styles.heading}>
@@ -33,7 +38,7 @@ export function TrashedPreview({ item, trashDays }: { item: TrashedItem; trashDa
       )}
       <View style={styles.buttons}>
         <WordButton isDestructive label={t('trash.deleteForever')} onPress={() => destroying.mutate(item)} />
-        <WordButton label={t('trash.restore')} onPress={() => untrashing.mutate(item)} />
+        <WordButton label={t('trash.restore')} onPress={restore} />
       </View>
     </Panel>
   );

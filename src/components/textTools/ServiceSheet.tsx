@@ -12,6 +12,7 @@ import { usePalette } from '../../theme/themes';
 import { useAnnouncement } from '../access';
 import { BottomSheet } from '../BottomSheet';
 import { StatusStrip } from '../StatusStrip';
+import { ignoreSecondTap } from '../TapShield';
 import { WordButton } from '../WordButton';
 
 const BULLET = '•';
@@ -67,6 +68,10 @@ export function ServiceSheet({
   const finishWith = useLastStep();
   useAnnouncement(lines && resultLabel);
 
+  const ask = (): void => {
+    ignoreSecondTap();
+    request.mutate();
+  };
   const bulleted = (line: string): string => (isList ? `${BULLET} ${line}` : line);
   const buttons = lines ? (
     <>
@@ -83,13 +88,7 @@ export function ServiceSheet({
   ) : (
     <>
       <WordButton label={t('common.cancel')} onPress={onClose} />
-      <WordButton
-        mode="contained"
-        label={title}
-        loading={isPending}
-        disabled={isPending}
-        onPress={request.mutate}
-      />
+      <WordButton mode="contained" label={title} loading={isPending} disabled={isPending} onPress={ask} />
     </>
   );
   return (

@@ -8,6 +8,7 @@ import { momentLabel } from '../../i18n/dates';
 import { dueDay } from '../../model/todos';
 import { usePalette } from '../../theme/themes';
 import { TYPE_SCALE } from '../../theme/typography';
+import { pressableAs } from '../access';
 import { DueTag } from '../DueTag';
 import { Glyph } from '../Glyph';
 import { RoundButton } from '../RoundButton';
@@ -65,7 +66,7 @@ export const TodoRow = memo(function TodoRow({ item, onTick, onEdit, onOptions }
         <Glyph name="drag-horizontal-variant" size={20} />
       </Pressable>
       <Pressable
-        role="checkbox"
+        {...pressableAs('checkbox')}
         aria-label={text}
         aria-checked={done}
         onPress={() => onTick(id, !done)}
