@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import { AnyView } from './AnyView';
 import { EditorView } from './EditorView';
 
@@ -36,8 +36,8 @@ export class HomeView extends AnyView {
     await this.rows.filter({ hasText: title }).first().waitFor();
   }
 
-  async holdAndChoose(text: string, action: string) {
-    await this.row(text).hover();
+  async holdAndChoose(row: string | Locator, action: string) {
+    await (typeof row === 'string' ? this.row(row) : row).hover();
     await this.page.mouse.down();
     await this.page.getByRole('menu').waitFor();
     await this.page.mouse.up();

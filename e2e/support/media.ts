@@ -51,6 +51,20 @@ export function mediaFiles(page: Page, { removes = false } = {}) {
   }, removes);
 }
 
+/** Writes a small file into the app's media folder. */
+export function putMediaFile(page: Page, name: string, content: Buffer) {
+  return page.evaluate(
+    async (file) => {
+      let folder = await navigator.storage.getDirectory();
+      for (const step of ['documents', 'media'])
+        folder = await folder.getDirectoryHandle(step, { create: true });
+      const handle = await folder.getFileHandle(file.name, { create: true });
+      await new Blob([Uint8Array.from(file.bytes)]).stream().pipeTo(await handle.createWritable());
+    },
+    { name, bytes: [...content] },
+  );
+}
+
 /** A stored picture's size, and its RGBA at each spot. A spot is given in fractions of the width and height. */
 export function readPicture(page: Page, name: string, spots: [number, number][] = []) {
   return page.evaluate(
