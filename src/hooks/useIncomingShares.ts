@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { compact } from 'es-toolkit/array';
 import { useInbox } from '../device/inbox';
 import type { IncomingShare } from '../device/inbox/contract';
 import { i18n } from '../i18n';
@@ -9,14 +10,18 @@ import type { Receipt } from '../services/sharing/receive';
 import { useNotebook } from '../store/notebook';
 import { showFailure, showNotice } from '../store/notices';
 
-function report({ leftOut }: Receipt): string {
+function report({ isPartial }: IncomingShare, { leftOut }: Receipt): string {
   const [first] = leftOut;
-  if (!first) return i18n.t('share.received');
-  return i18n.t('share.leftOut', {
-    count: leftOut.length,
-    name: first.name,
-    cause: explainFailure(first.failure),
-  });
+  const losses = compact([
+    isPartial && i18n.t('share.partial'),
+    first &&
+      i18n.t('share.leftOut', {
+        count: leftOut.length,
+        name: first.name,
+        cause: explainFailure(first.failure),
+      }),
+  ]);
+  return losses.join(' ') || i18n.t('share.received');
 }
 
 /** Turns whatever another app shares into a new note, and opens it. */
@@ -30,7 +35,7 @@ export function useIncomingShares(): void {
     if (share.files.length > 0) showNotice(i18n.t('share.receiving'));
     const { saveShare } = await import('../services/sharing/receive');
     const receipt = await saveShare(db, share);
-    showNotice(report(receipt));
+    showNotice(report(share, receipt));
     void cache.invalidateQueries();
     // A recorder, drawing or scan on top is bound for the note that is open now.
     if (navigation.isFocused()) await editor.open(receipt.noteId).catch(showFailure);

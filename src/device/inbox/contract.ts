@@ -11,6 +11,8 @@ export interface IncomingShare {
   title: string;
   text: string;
   files: SharedFile[];
+  /** The sender gave more, which the phone could not read. */
+  isPartial: boolean;
 }
 
 /** Gets null for a share that could not be read. Its files can be read until the promise resolves. */

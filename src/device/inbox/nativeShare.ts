@@ -1,62 +1,80 @@
 import { compact, uniq } from 'es-toolkit/array';
 import { attempt } from 'es-toolkit/util';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import type { IncomingShare, SharedFile } from './contract';
+
+const ANDROID_COPIES = 'expo-share-intent';
 
 interface NativeFile {
   fileName: string;
   mimeType: string;
   fileSize?: string | number | null;
-  /** iOS: the URIs of the share extension's copy, and of a video's first frame. */
+  /** iOS: the URIs of the share extension's copy, and of a frame of a video. */
   path?: string;
   thumbnail?: string;
   /** Android: the sender's file, which can be read only for a while. */
   contentUri?: string;
-  /** Android: the library's copy, or a place that the app may not read. */
+  /** Android: the library's copy, or any path that the sender names. */
   filePath?: string | null;
 }
 
 /** As expo-share-intent's native side sends it. Its own parser keeps only one link, and trusts any `filePath`. */
-export interface NativeShare {
+interface NativeShare {
   text?: string | null;
   files?: NativeFile[] | null;
-  /** iOS. `meta` is empty, or JSON about the page. */
+  /** iOS. `meta` is empty, or a `Page` as JSON. For an empty `url`, see plugins/withWholeIosShares.js. */
   weburls?: { url: string; meta: string }[];
   /** Android: the subject and the title, a line each. See plugins/withEachShareOnce.js. */
   meta?: { title: string | null };
 }
 
-function androidCopyOf({ filePath }: NativeFile): string | undefined {
-  const uri = `file://${filePath?.split('/').map(encodeURIComponent).join('/')}`;
-  return uri.startsWith(`${Paths.cache.uri}expo-share-intent/`) ? uri : undefined;
+/** iOS sends JSON. */
+export type Payload = NativeShare | string;
+
+interface Page {
+  title?: string;
+  /** From `preprocessorInjectJS` in app.json. The library gives a page's `<base>`, often the site's front page. */
+  pageUrl: string;
 }
 
-const sharedFileOf = (file: NativeFile): SharedFile => ({
-  uri: file.path ?? androidCopyOf(file) ?? file.contentUri ?? '',
-  name: file.fileName,
-  mimeType: file.mimeType,
-  sizeBytes: Number(file.fileSize ?? 0),
-});
+function androidCopyOf({ filePath }: NativeFile): File | undefined {
+  if (!filePath?.includes(`/${ANDROID_COPIES}/`)) return undefined;
+  const copy = new File(`file://${filePath.split('/').map(encodeURIComponent).join('/')}`);
+  // One that was still being written may have gone with the copies of the share before.
+  return copy.exists ? copy : undefined;
+}
 
-export function shareOf({ text, files, weburls = [], meta }: NativeShare): IncomingShare {
-  const pageTitles = weburls.map((link): string | undefined => JSON.parse(link.meta || '{}').title);
-  const links = weburls.map(({ url }) => url).filter((url) => !text?.includes(url));
+function sharedFileOf(file: NativeFile): SharedFile {
+  const copy = androidCopyOf(file);
   return {
-    title: uniq(compact(meta?.title?.split('\n') ?? pageTitles)).join('\n'),
-    text: uniq(compact([text, ...links])).join('\n'),
-    files: (files ?? []).map(sharedFileOf).filter(({ uri }) => uri !== ''),
+    uri: file.path ?? copy?.uri ?? file.contentUri ?? '',
+    name: file.fileName,
+    mimeType: file.mimeType,
+    sizeBytes: copy?.size ?? Number(file.fileSize ?? 0),
   };
 }
 
-/** Removes the copies that the library made, which would outlast the note. The sender's own files stay. */
-export function removeCopiesOf({ files }: NativeShare): void {
-  for (const file of files ?? []) {
-    const copy = androidCopyOf(file);
-    if (copy) attempt(() => new File(copy).parentDirectory.delete());
-    // iOS writes a picture that came without a file twice.
-    const firstCopy =
-      /^screenshot_[\w-]+\.png$/.test(file.fileName) && file.path?.replace(/[^/]+$/, file.fileName);
-    for (const uri of compact([file.path, file.thumbnail, firstCopy]))
-      if (uri.includes('/Shared/AppGroup/')) attempt(() => new File(uri).delete());
+export function shareOf({ text, files, weburls = [], meta }: NativeShare): IncomingShare {
+  const pages = weburls.map((link): Page => ({ pageUrl: link.url, ...JSON.parse(link.meta || '{}') }));
+  const links = pages.map(({ pageUrl }) => pageUrl).filter((url) => !text?.includes(url));
+  return {
+    title: uniq(compact(meta?.title?.split('\n') ?? pages.map(({ title }) => title))).join('\n'),
+    text: uniq(compact([text, ...links])).join('\n'),
+    files: (files ?? []).map(sharedFileOf),
+    isPartial: weburls.some(({ url }) => url === ''),
+  };
+}
+
+/** Takes the library's whole folder, since it never names a copy that a full disk or a kill cut short. */
+export function removeAndroidCopies(): void {
+  attempt(() => new Directory(Paths.cache, ANDROID_COPIES).delete());
+}
+
+/** The share extension names only its own copies, never a sender's file. */
+export function removeIosCopies({ files }: NativeShare): void {
+  for (const { fileName, path, thumbnail } of files ?? []) {
+    // It writes a picture that came without a file twice.
+    const firstCopy = /^screenshot_[\w-]+\.png$/.test(fileName) && path?.replace(/[^/]+$/, fileName);
+    for (const uri of compact([path, thumbnail, firstCopy])) attempt(() => new File(uri).delete());
   }
 }

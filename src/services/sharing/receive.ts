@@ -8,6 +8,7 @@ import { paragraphsOf } from '../../document/nodes';
 import { LIMITS } from '../../model/limits';
 import type { Media } from '../../model/media';
 import { Refusal } from '../../model/refusal';
+import { removeUnusedFiles } from '../media/files';
 import { noteWithMedia, takeInMedia } from '../media/intake';
 import { compressVideo } from '../media/videos';
 import { isTextFile, readTextFile } from './textFile';
@@ -83,7 +84,12 @@ export async function saveShare(db: Database, share: IncomingShare): Promise<Rec
   if (text === '' && media.length === 0) throw leftOut[0]?.failure ?? new Refusal('shareEmpty');
 
   const note = noteWithMedia(media, text === '' ? [] : paragraphsOf(text));
-  await writeNote(db, { ...note, title, folderId: (await readSettings(db)).defaultFolderId }, Date.now());
+  try {
+    await writeNote(db, { ...note, title, folderId: (await readSettings(db)).defaultFolderId }, Date.now());
+  } catch (failure) {
+    await removeUnusedFiles(db, compact(media.flatMap((item) => [item.localUri, item.thumbnailUri])));
+    throw failure;
+  }
   const compressVideos = async (): Promise<void> => {
     const failures: unknown[] = [];
     for (const video of media.filter(({ kind }) => kind === 'video'))
