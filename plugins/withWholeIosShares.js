@@ -8,6 +8,17 @@ const LOOP = `let parts: [NSItemProvider] = extensionContext.inputItems.flatMap 
       }
       for attachment in parts {`;
 
+/** It passes over a subject or caption that is not an attachment, and would join several texts with commas. */
+const CAPTIONS = `for case let item as NSExtensionItem in extensionContext.inputItems where keptCount > 0 {
+        let captions: [String] = [item.attributedTitle?.string ?? "", item.attributedContentText?.string ?? ""]
+        for caption in captions where !caption.isEmpty && !self.sharedText.contains(caption) {
+          self.sharedText.append(caption)
+        }
+      }
+      if self.sharedText.count > 1 {
+        self.sharedText = [self.sharedText.joined(separator: "\\n")]
+      }`;
+
 /** It skips a part that it cannot load or copy. An empty link tells the app so. With no part left, it shows the error. */
 const FINISH = `      let keptCount: Int = self.sharedMedia.count + self.sharedWebUrl.count + self.sharedText.count
       if keptCount == 0 {
@@ -15,6 +26,7 @@ const FINISH = `      let keptCount: Int = self.sharedMedia.count + self.sharedW
       } else if keptCount < parts.count {
         self.sharedWebUrl.append(WebUrl(url: "", meta: ""))
       }
+      ${CAPTIONS}
       saveAndRedirect()`;
 
 const CHANGES = [

@@ -203,9 +203,9 @@ describe('on iOS', () => {
     expect(await received(() => openLink(link))).toMatchObject([{ text: 'Milk' }]);
   });
 
-  it('a page is saved under its own address, not its <base>', async () => {
+  it('a page is saved under its own address, not its <base>, with its title once', async () => {
     const meta = JSON.stringify({ title: 'Soup', pageUrl: 'https://example.com/soup' });
-    shareOnIos({ weburls: [{ url: 'https://example.com/', meta }] });
+    shareOnIos({ text: 'Soup', weburls: [{ url: 'https://example.com/', meta }] });
     expect(await received()).toMatchObject([{ title: 'Soup', text: 'https://example.com/soup' }]);
   });
 

@@ -23,7 +23,7 @@ class MainActivity : ReactActivity() {
   await expect(prebuild('class Other')).rejects.toThrow('Failed to match');
 });
 
-it("iOS's share extension reads every item, and counts the parts before it saves", async () => {
+it("iOS's share extension reads every item and caption, and counts the parts before it saves", async () => {
   const { mods } = withWholeIosShares({});
   const prebuild = async (swift: string | Uint8Array) => {
     const uri = phoneDisk.put('ios/ShareExtension', 'ShareViewController.swift', swift);
@@ -32,7 +32,7 @@ it("iOS's share extension reads every item, and counts the parts before it saves
   };
   const stock = require.resolve('expo-share-intent/plugin/build/ios/ShareExtensionViewController.swift');
   expect(await prebuild(readFileSync(stock))).toMatch(
-    /func handleViewLoad.*in parts \{.*keptCount < parts\.count.*saveAndRedirect\(\).*func attachmentFailed/s,
+    /func handleViewLoad.*in parts \{.*keptCount < parts\.count.*attributedContentText.*saveAndRedirect\(\).*func attachmentFailed/s,
   );
   await expect(prebuild('class Other')).rejects.toThrow('Failed to match');
 });

@@ -57,9 +57,12 @@ function sharedFileOf(file: NativeFile): SharedFile {
 export function shareOf({ text, files, weburls = [], meta }: NativeShare): IncomingShare {
   const pages = weburls.map((link): Page => ({ pageUrl: link.url, ...JSON.parse(link.meta || '{}') }));
   const links = pages.map(({ pageUrl }) => pageUrl).filter((url) => !text?.includes(url));
+  const pageTitles = pages.map(({ title }) => title);
+  // Safari sends a page's title as a caption too.
+  const caption = pageTitles.includes(text ?? '') ? '' : text;
   return {
-    title: uniq(compact(meta?.title?.split('\n') ?? pages.map(({ title }) => title))).join('\n'),
-    text: uniq(compact([text, ...links])).join('\n'),
+    title: uniq(compact(meta?.title?.split('\n') ?? pageTitles)).join('\n'),
+    text: uniq(compact([caption, ...links])).join('\n'),
     files: (files ?? []).map(sharedFileOf),
     isPartial: weburls.some(({ url }) => url === ''),
   };
