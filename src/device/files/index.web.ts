@@ -68,9 +68,10 @@ function areaAt(root: string): FileArea {
       return address;
     },
     size: (path) => fileAt(path).then((file) => file.size, nullIfMissing),
-    async takeIn(uri, path) {
+    async takeIn(uri, path, how) {
       if (!/^(blob|data):/.test(uri)) throw new Error('Only a file on this device can be taken in');
       await store(path, await blobAt(uri));
+      if (how === 'move') URL.revokeObjectURL(uri);
     },
     writeBytes: (path, bytes) => store(path, new Blob([bytes as BufferSource])),
     writeBase64: async (path, base64) => store(path, await blobAt(`data:;base64,${base64}`)),
