@@ -1,3 +1,4 @@
+import type { Instant } from '../../model/entities';
 import type { Database, Sql } from '../driver/contract';
 import { removeEntries } from './entries';
 import { mergeSegments } from './merging';
@@ -30,15 +31,15 @@ export async function buildIndex(tx: Sql): Promise<void> {
  */
 export async function extendIndex(tx: Sql): Promise<void> {
   if (!(await isIndexUsable(tx))) return buildIndex(tx);
-  const [displaced] = await tx.all<{ ids: string }>(
-    `SELECT json_group_array(id) AS ids FROM notes WHERE updatedAt >= (
+  const [displaced] = await tx.all<{ ids: string; since: Instant | null }>(
+    `SELECT json_group_array(id) AS ids, min(updatedAt) AS since FROM notes WHERE updatedAt >= (
        SELECT min(notes.updatedAt) FROM notes LEFT JOIN searchEntries AS entry ON noteId = id
        WHERE entry.updatedAt IS NOT notes.updatedAt)
      HAVING count(*) <= (SELECT count(*) FROM notes) / 2`,
   );
   if (!displaced) return buildIndex(tx);
   await removeEntries(tx, JSON.parse(displaced.ids));
-  await enlistNotes(tx);
+  if (displaced.since !== null) await enlistNotes(tx, displaced.since);
   await indexAllWaiting(tx);
 }
 

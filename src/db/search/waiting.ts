@@ -1,3 +1,4 @@
+import type { Instant } from '../../model/entities';
 import type { Sql } from '../driver/contract';
 import { writeEntries } from './entries';
 import { mergingOnce } from './merging';
@@ -5,10 +6,13 @@ import { mergingOnce } from './merging';
 /** Small enough that a save never waits long behind one, and that its words are soon out of memory. */
 const BATCH = { notes: 100, bytes: 100_000 };
 
-/** Gives each note without an entry one that is waiting, with slots in the order of their last edits. */
-export function enlistNotes(tx: Sql): Promise<void> {
-  return tx.exec(`
-    INSERT OR IGNORE INTO searchEntries (noteId, updatedAt) SELECT id, updatedAt FROM notes ORDER BY updatedAt, id`);
+/** Gives each note edited at or after `since` a waiting entry, with slots in the order of those edits. */
+export async function enlistNotes(tx: Sql, since: Instant = Number.MIN_SAFE_INTEGER): Promise<void> {
+  await tx.run(
+    `INSERT INTO searchEntries (noteId, updatedAt)
+     SELECT id, updatedAt FROM notes WHERE updatedAt >= ? ORDER BY updatedAt, id`,
+    [since],
+  );
 }
 
 /** Indexes some waiting notes, from the newest (`DESC`) or the oldest, and returns how many. */
