@@ -21,6 +21,7 @@ import {
 } from './support/backups';
 import { fillNotebook, putNote, storedMedia, WRITTEN } from './support/fullNotebook';
 import { phoneDisk } from './support/phoneDisk';
+import { importTextNotes } from './support/searching';
 
 let zip: Buffer;
 let backedUp: Awaited<ReturnType<typeof stateOf>>;
@@ -34,9 +35,13 @@ beforeAll(async () => {
 });
 afterEach(closePhone);
 
+/** So many that a merge keeps the index, and does not start afresh. */
+const OLD_NOTES = Array.from({ length: 10 }, (_, n) => ({ title: `Old ${n}`, plainText: 'osmosis' }));
+
 /** A phone with a file of its own, and another file under a name that the backup also uses. */
 async function usedPhone() {
   const db = await newPhone();
+  await importTextNotes(db, OLD_NOTES);
   await putNote(db, { id: 'Lab', media: [storedMedia('sketch', 'an early sketch')], at: WRITTEN - 1 });
   await putNote(db, { id: 'Mine', text: 'osmosis', media: [storedMedia('mine', 'my own photo')] });
   return db;

@@ -2,6 +2,7 @@ import { closeSync, mkdtempSync, openSync, rmSync, writeSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { range } from 'es-toolkit/math';
+import { mergeTransaction } from '../src/db/bulkTransactions';
 import { removeCategory, writeCategory } from '../src/db/categoryTable';
 import type { Database } from '../src/db/driver/contract';
 import { removeFolder, writeFolder } from '../src/db/folderTable';
@@ -142,6 +143,12 @@ describe('rebuilding', () => {
 
     test('does not stop a restore', async () => {
       await importTextNotes(db, [{ title: 'Restored', plainText: 'kept' }]);
+      expect(await foundIds(db, 'kept')).toHaveLength(NOTES + 1);
+    });
+
+    test('is mended by a merge that would otherwise keep it', async () => {
+      await importTextNotes(db, [{ title: 'Merged', plainText: 'kept', updatedAt: NOTES }], mergeTransaction);
+      expect(await db.all('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
       expect(await foundIds(db, 'kept')).toHaveLength(NOTES + 1);
     });
   });

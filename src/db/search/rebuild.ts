@@ -12,6 +12,8 @@ export interface IndexProgress {
 }
 
 const DROP_INDEX = INDEX_TABLES.map((table) => `DROP TABLE IF EXISTS ${table}`).join(';');
+/** Picks the index's rows in `sqlite_schema`, with FTS5's own tables. */
+const IS_OF_INDEX = INDEX_TABLES.map((table) => `tbl_name GLOB '${table}*'`).join(' OR ');
 
 /** Makes an empty index in which every note is waiting. */
 async function startAfresh(tx: Sql): Promise<void> {
@@ -25,6 +27,23 @@ export async function buildIndex(tx: Sql): Promise<void> {
   await indexAllWaiting(tx);
 }
 
+/** Rejects as a search would that met damage, wherever in the index SQLite can find some. */
+async function checkIndex(sql: Sql): Promise<void> {
+  const faults = await sql.all(
+    `SELECT 1 FROM sqlite_schema CROSS JOIN pragma_integrity_check(tbl_name)
+     WHERE type = 'table' AND (${IS_OF_INDEX}) AND integrity_check != 'ok' LIMIT 1`,
+  );
+  if (faults.length > 0) throw new Error('The search index is corrupt');
+}
+
+/** The time of the oldest edit that has no slot yet, or has one out of order because the clock went back. */
+const OLDEST_MISPLACED = `SELECT min(updatedAt) FROM (
+  SELECT notes.updatedAt FROM notes LEFT JOIN searchEntries AS entry ON noteId = id
+  WHERE entry.updatedAt IS NOT notes.updatedAt
+  UNION ALL
+  SELECT updatedAt FROM searchEntries AS entry WHERE (updatedAt, noteId) <
+    (SELECT updatedAt, noteId FROM searchEntries WHERE slot < entry.slot ORDER BY slot DESC LIMIT 1))`;
+
 /**
  * Indexes the notes that a merge brought in. Slots follow the order of edits, so each note that was edited after one
  * of them is indexed again. Where that is most of the notebook, starting afresh is quicker.
@@ -32,12 +51,11 @@ export async function buildIndex(tx: Sql): Promise<void> {
 export async function extendIndex(tx: Sql): Promise<void> {
   if (!(await isIndexUsable(tx))) return buildIndex(tx);
   const [displaced] = await tx.all<{ ids: string; since: Instant | null }>(
-    `SELECT json_group_array(id) AS ids, min(updatedAt) AS since FROM notes WHERE updatedAt >= (
-       SELECT min(notes.updatedAt) FROM notes LEFT JOIN searchEntries AS entry ON noteId = id
-       WHERE entry.updatedAt IS NOT notes.updatedAt)
+    `SELECT json_group_array(id) AS ids, min(updatedAt) AS since FROM notes WHERE updatedAt >= (${OLDEST_MISPLACED})
      HAVING count(*) <= (SELECT count(*) FROM notes) / 2`,
   );
   if (!displaced) return buildIndex(tx);
+  await checkIndex(tx);
   await removeEntries(tx, JSON.parse(displaced.ids));
   if (displaced.since !== null) await enlistNotes(tx, displaced.since);
   await indexAllWaiting(tx);
@@ -45,11 +63,10 @@ export async function extendIndex(tx: Sql): Promise<void> {
 
 /** SQLite cannot drop a table that it cannot read. This takes the index out of the schema without reading it. */
 async function abandonTables(db: Database): Promise<void> {
-  const isOurs = INDEX_TABLES.map((table) => `tbl_name GLOB '${table}*'`).join(' OR ');
   await giveUpIndex(db);
   await db.exec(`
     PRAGMA writable_schema = ON;
-    DELETE FROM sqlite_schema WHERE ${isOurs};
+    DELETE FROM sqlite_schema WHERE ${IS_OF_INDEX};
     PRAGMA writable_schema = RESET;
     VACUUM`);
 }
