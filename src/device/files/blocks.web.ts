@@ -2,15 +2,19 @@
 import type { ChunkReader, ChunkWriter } from './contract';
 
 const BLOCK_BYTES = 1024 * 1024;
+const FIRST_BLOCK_BYTES = 64 * 1024;
 
+/** Its blocks grow only while reading goes onward, so that jumping about in a zip reads little in vain. */
 export function blockReader(file: Blob): ChunkReader {
   let last = { start: 0, bytes: new Uint8Array() };
   return {
     size: file.size,
     async read(offset, length) {
-      const end = Math.min(offset + length, file.size);
-      if (offset < last.start || end > last.start + last.bytes.length) {
-        const block = file.slice(offset, offset + Math.max(length, BLOCK_BYTES));
+      const lastEnd = last.start + last.bytes.length;
+      if (offset < last.start || Math.min(offset + length, file.size) > lastEnd) {
+        const isOnward = offset >= last.start && offset < lastEnd + FIRST_BLOCK_BYTES;
+        const grown = isOnward ? Math.min(2 * last.bytes.length, BLOCK_BYTES) : 0;
+        const block = file.slice(offset, offset + Math.max(length, FIRST_BLOCK_BYTES, grown));
         last = { start: offset, bytes: new Uint8Array(await block.arrayBuffer()) };
       }
       return last.bytes.slice(offset - last.start, offset - last.start + length);
@@ -28,7 +32,8 @@ export function blockWriter(stream: FileSystemWritableFileStream): ChunkWriter {
   };
   return {
     async write(bytes) {
-      held.push(bytes);
+      // A copy, since the caller may fill its array again.
+      held.push(new Uint8Array(bytes));
       heldBytes += bytes.length;
       if (heldBytes >= BLOCK_BYTES) await flush();
     },

@@ -40,9 +40,23 @@ function areaAt(root: string): FileArea {
 
   const parentOf = (path: string, create = false): Promise<FileSystemDirectoryHandle> =>
     folderAt(path.split('/').slice(0, -1), create);
-  const handleAt = async (path: string, create = false): Promise<FileSystemFileHandle> =>
-    (await parentOf(path, create)).getFileHandle(nameOf(path), { create });
+  const handleAt = async (path: string): Promise<FileSystemFileHandle> =>
+    (await parentOf(path)).getFileHandle(nameOf(path));
   const fileAt = async (path: string): Promise<File> => (await handleAt(path)).getFile();
+
+  /** Makes a file's folders first, also those that went with the site's data while their handles were kept. */
+  async function making<Result>(
+    path: string,
+    make: (parent: FileSystemDirectoryHandle) => Promise<Result>,
+  ): Promise<Result> {
+    try {
+      return await make(await parentOf(path, true));
+    } catch (failure) {
+      nullIfMissing(failure);
+      folders.clear();
+      return make(await parentOf(path, true));
+    }
+  }
 
   /** An address stops working once its file has changed. */
   function forget(changed: string): void {
@@ -55,7 +69,8 @@ function areaAt(root: string): FileArea {
 
   async function streamTo(path: string): Promise<FileSystemWritableFileStream> {
     forget(path);
-    return (await handleAt(path, true)).createWritable();
+    const handle = await making(path, (parent) => parent.getFileHandle(nameOf(path), { create: true }));
+    return handle.createWritable();
   }
 
   const store = async (path: string, blob: Blob): Promise<void> => blob.stream().pipeTo(await streamTo(path));
@@ -81,7 +96,7 @@ function areaAt(root: string): FileArea {
     copy: async (from, to) => store(to, await fileAt(from)),
     async move(from, to) {
       const handle = (await handleAt(from)) as MovableHandle;
-      await handle.move(await parentOf(to, true), nameOf(to));
+      await making(to, (parent) => handle.move(parent, nameOf(to)));
       [from, to].forEach(forget);
     },
     async remove(path) {
@@ -93,9 +108,12 @@ function areaAt(root: string): FileArea {
     },
     async list(folder) {
       const files: string[] = [];
-      const directory = await folderAt(folder.split('/')).catch(nullIfMissing);
-      for await (const [name, entry] of directory ?? []) {
-        if (entry.kind === 'file') files.push(`${folder}/${name}`);
+      try {
+        for await (const [name, entry] of await folderAt(folder.split('/'))) {
+          if (entry.kind === 'file') files.push(`${folder}/${name}`);
+        }
+      } catch (failure) {
+        nullIfMissing(failure);
       }
       return files;
     },

@@ -61,9 +61,8 @@ async function locate(parser: ZipEntries, file: ChunkReader, entry: Entry): Prom
   const offset = entry.localHeaderOffset;
   if (offset < 0 || offset + LOCAL_HEADER_BYTES > file.size) throw new Refusal('backupIncomplete');
   // The header ends in the lengths of the name and the extra fields that follow it.
-  const lengths = new Uint16Array(
-    Uint8Array.from(await file.read(offset + LOCAL_HEADER_BYTES - 4, 4)).buffer,
-  );
+  const header = await file.read(offset, LOCAL_HEADER_BYTES);
+  const lengths = new Uint16Array(Uint8Array.from(header.subarray(-4)).buffer);
   const start = lengths.reduce((sum, length) => sum + length, offset + LOCAL_HEADER_BYTES);
   const end = start + entry.compressedSize;
   if (end > file.size) throw new Refusal('backupIncomplete');
