@@ -3,7 +3,7 @@ import { network } from '@react-native-community/netinfo';
 import { mlKit } from '@react-native-ml-kit/text-recognition';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { shareExtension } from 'expo-share-intent';
+import { shareOnIos } from 'expo-share-intent';
 import { listNotes, readContent } from '../../src/db/noteReads';
 import { launchApp, onPhoneNotebook, tap } from '../support/app';
 import { block, doc, p } from '../support/bodies';
@@ -42,7 +42,7 @@ it('acceptance check 5: OCR offline', async () => {
   expect(await result()).toHaveDisplayValue('Total 12.40\nThank you');
   fireEvent.changeText(await result(), 'Total 12.48\nThank you');
   // A share that arrives meanwhile must not take the open note's place.
-  shareExtension.send({ text: 'shared' });
+  shareOnIos({ text: 'shared' });
   await screen.findByText('Saved as a new note');
   await tap('Insert into note');
   await closed();
