@@ -28,10 +28,12 @@ export function checkPermissions(): void {
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name']?.replace('android.permission.', ''));
   assert.deepEqual(requested.sort(), ANDROID_PERMISSIONS);
+  const [{ $: application }]: [ManifestElement] = manifest.application;
+  assert.equal(application['android:allowBackup'], 'false', 'Android must not copy notes to a cloud');
   assert.equal(
-    manifest.application[0].$['android:allowBackup'],
-    'false',
-    'Android must not copy notes to a cloud',
+    application['tools:replace'],
+    'android:allowBackup',
+    'A library allows backup, so the manifests cannot be merged unless the app overrules it',
   );
 
   const explained = Object.keys(ios.infoPlist).flatMap(
