@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import type { Attachment } from './entities';
 
 /** An attachment whose files are in place, and that no note holds yet. */
@@ -9,6 +10,7 @@ export interface Size {
 }
 
 const HD = { longSide: 1280, shortSide: 720 };
+const TALLEST_PIXELS = 16_000;
 
 export const longestSide = ({ width, height }: Size): number => Math.max(width, height);
 
@@ -17,6 +19,11 @@ export function shrunkTo(size: Size, limit: number): Size {
   const scale = Math.min(1, limit / longestSide(size));
   const scaled = (side: number): number => Math.max(1, Math.round(side * scale));
   return { width: scaled(size.width), height: scaled(size.height) };
+}
+
+/** `limit`, or for a tall picture, such as a long screenshot, the longest side that keeps it half that wide. */
+export function readableSide({ width, height }: Size, limit: number): number {
+  return clamp((limit / 2) * (height / width), limit, TALLEST_PIXELS);
 }
 
 /** The longest side at which a video of this shape is 720p. */

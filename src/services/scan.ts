@@ -2,7 +2,7 @@ import { cache } from '../device/files';
 import { newId } from '../device/ids';
 import { recognizeText } from '../device/ocr';
 import type { Script } from '../device/ocr/contract';
-import { shrunkTo } from '../model/media';
+import { readableSide, shrunkTo } from '../model/media';
 import { discardFile } from './media/files';
 import { withDecoded } from './media/pictures';
 
@@ -44,7 +44,7 @@ export async function scanPicture(uri: string, script: Script): Promise<string> 
   const mimeType = MAY_BE_TRANSPARENT.test(uri) ? 'image/png' : 'image/jpeg';
   // On iOS ML Kit never checks that a file decoded, so it gets a fresh, upright copy.
   const copy = await withDecoded(uri, (picture) =>
-    picture.encode(shrunkTo(picture, SCAN_PIXELS), mimeType),
+    picture.encode(shrunkTo(picture, readableSide(picture, SCAN_PIXELS)), mimeType),
   ).finally(() => discardFile(uri));
   return mimeType === 'image/png' ? scanPng(copy, script) : scanJpeg(copy, script);
 }

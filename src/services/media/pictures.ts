@@ -1,17 +1,13 @@
-import { clamp } from 'es-toolkit/math';
 import { cache, documents } from '../../device/files';
 import { newId } from '../../device/ids';
 import type { DecodedPicture, EncodedType } from '../../device/pictures/contract';
 import { LIMITS } from '../../model/limits';
-import { longestSide, shrunkTo, type Media, type Size } from '../../model/media';
+import { longestSide, readableSide, shrunkTo, type Media, type Size } from '../../model/media';
 import { Refusal } from '../../model/refusal';
 import type { NameFile } from './files';
 
 /** A preview is as sharp as a phone's screen, and light enough to send to the editor page. */
 const PREVIEW = { pixels: 1440, bytes: 500_000 };
-
-/** A tall picture, such as a long screenshot, gets a longer preview, which keeps it this wide. */
-const TALL_PREVIEW = { width: 720, mostPixels: 16_000 };
 
 /** How the formats that every WebView shows begin. A file's name and stated type are often wrong. */
 const SIGNATURES: [RegExp, string][] = [
@@ -35,8 +31,7 @@ const encodingFor = (mimeType = ''): EncodedType =>
 
 const isTooLarge = (bytes: number | null): boolean => (bytes ?? 0) > LIMITS.fullSizeImageBytes;
 
-const previewPixels = ({ width, height }: Size): number =>
-  clamp((TALL_PREVIEW.width * height) / width, PREVIEW.pixels, TALL_PREVIEW.mostPixels);
+const previewPixels = (size: Size, pixels = PREVIEW.pixels): number => readableSide(size, pixels);
 
 const isOwnPreview = (size: Size, bytes: number): boolean =>
   bytes <= PREVIEW.bytes && longestSide(size) <= Math.max(LIMITS.downscaledImagePixels, previewPixels(size));
@@ -102,13 +97,13 @@ export async function settlePicture(
 function shrunkDataUri(address: string, mimeType: EncodedType, pixels?: number): Promise<string> {
   return withDecoded(address, async (picture) => {
     const path = `preview-${newId()}`;
-    const size = shrunkTo(picture, pixels ?? previewPixels(picture));
+    const size = shrunkTo(picture, previewPixels(picture, pixels));
     await cache.takeIn(await picture.encode(size, mimeType), path, 'move');
     return `data:${mimeType};base64,${await cache.readBase64(path).finally(() => cache.remove(path))}`;
   });
 }
 
-/** An image, drawing, signature or thumbnail for a page that cannot reach files: screen-sized, or up to `pixels`. */
+/** An image, drawing, signature or thumbnail for a page that cannot reach files: screen-sized, or shrunk to `pixels`. */
 export async function previewDataUri(
   media: Pick<Media, 'kind' | 'localUri' | 'thumbnailUri'>,
   pixels?: number,

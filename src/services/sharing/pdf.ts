@@ -8,7 +8,7 @@ export type FigureLabels = Record<AttachmentKind | 'missing', string>;
 
 /** The page reaches the system as one string, so its pictures share about this many characters. */
 const ROOM_FOR_PICTURES = 10_000_000;
-const SMALLER_SIDES = [1024, 720, 480, 320];
+const SMALLER_SIDES = [1024, 720, 480, 320, 160];
 const TALL_RATIO = 3;
 
 const isPicture = ({ kind }: Attachment): boolean => kind !== 'audio' && kind !== 'video';
