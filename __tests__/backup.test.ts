@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { File } from 'expo-file-system';
 import fc from 'fast-check';
@@ -232,6 +232,21 @@ describe('leaves no file and no date behind', () => {
     const db = await fillNotebook(await newPhone());
     await arrange(db);
     expect(await saveBackup(db).catch(explainFailure)).toMatch(cause);
+    await expectNoBackup(db);
+  });
+
+  it.each([
+    ['manifest.json', 'version'],
+    ['data.json', 'bodyJson'],
+    ['media/clip.mp4', 'frames of the clip'],
+  ])('when the disk changes a bit of %s', async (entry, content) => {
+    const db = await fillNotebook(await newPhone());
+    const job = jobThat('checking', () => {
+      const path = join(phoneDisk.folder('cache'), filesUnder('cache')[0]);
+      const flipped = content[0].toUpperCase() + content.slice(1);
+      writeFileSync(path, readFileSync(path, 'latin1').replace(content, flipped), 'latin1');
+    });
+    expect(await saveBackup(db, { job }).catch(explainFailure)).toContain(`“${entry}” does not match`);
     await expectNoBackup(db);
   });
 

@@ -13,6 +13,7 @@ import { LIST_NAMES, type ListName } from './entities';
 import type { Job } from './job';
 import { checkLimits, checkRoom } from './limits';
 import { DATA_FILE, MANIFEST_FILE, manifestText } from './manifest';
+import { readData } from './readData';
 import { BACKUP_FOLDER, inWorkspace } from './workspace';
 import { writeData } from './writeData';
 import { pourEntry } from './zip/pourEntry';
@@ -100,11 +101,15 @@ async function pack(
   return { counts, missingFiles: paths.length - media.length };
 }
 
-/** Reads the zip back as a restore would. */
+/** Reads the zip back with a restore's own code, so that the app saves none that it would refuse. */
 function verify(path: string, job: Job): Promise<void> {
   return withReader(cache, path, async (file) => {
     job.begin('checking', file.size);
-    for (const entry of (await openArchive(file, job)).entries) await pourEntry(entry, job.counting());
+    const archive = await openArchive(file, job);
+    await readData(archive, job);
+    for (const entry of archive.entries) {
+      if (entry.name !== MANIFEST_FILE && entry.name !== DATA_FILE) await pourEntry(entry, job.counting());
+    }
   });
 }
 

@@ -1,92 +1,24 @@
 import { stage, startStaging } from '../../db/backup/staging';
 import type { Sql } from '../../db/driver/contract';
-import type { Instant } from '../../model/entities';
-import { Refusal } from '../../model/refusal';
-import type { Settings } from '../../model/settings';
-import { clipped } from '../../model/text';
 import type { Archive } from './archive';
-import { checked, InvalidData } from './checked';
-import type { Source } from './chunks';
-import { LIST_NAMES, SETTINGS_SCHEMA, type ListName } from './entities';
-import { EntityChecker } from './entityChecker';
+import { LIST_NAMES } from './entities';
 import type { Job } from './job';
-import { DATA_FILE, MANIFEST_FILE, manifestOf, type Manifest } from './manifest';
-import { readJson, type JsonValue } from './readJson';
-import { pourEntry, type ZipEntry } from './zip/pourEntry';
+import { readData, type DataSummary } from './readData';
 
-const DETAIL_CHARACTERS = 200;
-
-interface Contents {
-  counts: Record<ListName, number>;
-  settings: Partial<Settings>;
+export interface StagedData extends DataSummary {
   /** Every file that an attachment names. */
   paths: string[];
 }
 
-export interface StagedData extends Contents {
-  createdAt: Instant;
-}
-
-/** Runs `read` on an entry's content, and turns a complaint about it into a refusal that names the file. */
-async function reading<Result>(
-  entry: ZipEntry,
-  job: Job,
-  read: (source: Source) => Promise<Result>,
-): Promise<Result> {
-  try {
-    return await read((sink) => pourEntry(entry, job.counting(sink)));
-  } catch (failure) {
-    if (!(failure instanceof InvalidData)) throw failure;
-    // Damage shows as invalid text before the checksum at the entry's end can tell.
-    await pourEntry(entry, () => job.advance(0));
-    throw new Refusal('backupInvalid', {
-      name: entry.name,
-      detail: clipped(failure.message, DETAIL_CHARACTERS),
-    });
-  }
-}
-
-async function readManifest(source: Source): Promise<Manifest> {
-  const roots: JsonValue[] = [];
-  await readJson(source, '$', async (values) => roots.push(...values));
-  return manifestOf(roots[0]?.value);
-}
-
-async function stageEntities(sql: Sql, source: Source): Promise<Contents> {
-  const checker = new EntityChecker();
-  const settings = new Map<unknown, unknown>();
+/** Leaves a backup's checked entities in the scratch database. */
+export async function stageData(sql: Sql, archive: Archive, job: Job): Promise<StagedData> {
   const paths = new Set<string>();
   for (const name of LIST_NAMES) await startStaging(sql, name);
-
-  await readJson(source, '$.*.*', async (values) => {
-    const under = (name: string): JsonValue[] => values.filter(({ path }) => path[0] === name);
-    for (const { path, value } of under('settings')) settings.set(path[1], value);
-    for (const name of LIST_NAMES) {
-      const entities = under(name).map(({ path, value }) => {
-        if (typeof path[1] !== 'number') throw new InvalidData(`${name}: Expected a list`);
-        return checker.read(name, value);
-      });
-      for (const entity of entities) {
-        if ('localUri' in entity) paths.add(entity.localUri).add(entity.thumbnailUri ?? entity.localUri);
-      }
-      await stage(sql, name, entities);
+  const summary = await readData(archive, job, async (name, entities) => {
+    for (const entity of entities) {
+      if ('localUri' in entity) paths.add(entity.localUri).add(entity.thumbnailUri ?? entity.localUri);
     }
+    await stage(sql, name, entities);
   });
-  return {
-    counts: checker.finish(),
-    settings: checked(SETTINGS_SCHEMA, Object.fromEntries(settings), ['settings']),
-    paths: [...paths],
-  };
-}
-
-/** Checks the manifest and every entity, and leaves the entities in the scratch database. */
-export async function stageData(sql: Sql, archive: Archive, job: Job): Promise<StagedData> {
-  const { createdAt, counts } = await reading(archive.required(MANIFEST_FILE), job, readManifest);
-  const contents = await reading(archive.required(DATA_FILE), job, (source) => stageEntities(sql, source));
-  for (const list of LIST_NAMES) {
-    const found = contents.counts[list];
-    const stated = counts[list] ?? found;
-    if (stated !== found) throw new Refusal('backupMiscounted', { list, stated, found });
-  }
-  return { ...contents, createdAt };
+  return { ...summary, paths: [...paths] };
 }

@@ -3,15 +3,9 @@ import { mapValues } from 'es-toolkit/object';
 import { readSnapshot } from '../../db/backup/snapshot';
 import type { Sql, SqlValue } from '../../db/driver/contract';
 import type { Settings } from '../../model/settings';
-import { checked } from './checked';
 import type { Sink } from './chunks';
-import { LIST_NAMES, SETTINGS_SCHEMA } from './entities';
-import { EntityChecker } from './entityChecker';
+import { LIST_NAMES } from './entities';
 import type { Job } from './job';
-import { checkItemSize } from './limits';
-
-/** A restore takes any body that comes with its text, so the real ones need not be parsed to check a note. */
-const ANY_BODY = { bodyJson: '{"type":"doc"}' };
 
 /** A long string stays in memory well after its use. */
 const ITEMS_PER_WRITE = 10;
@@ -24,25 +18,18 @@ function fieldOf(value: SqlValue, column: string): unknown {
   return column === 'categoryIds' ? JSON.parse(value as string) : value;
 }
 
-/** Pours out the snapshot as `data.json`, one item a line. Each item first passes the checks of a restore. */
+/** Pours out the snapshot as `data.json`, one item a line. */
 export async function writeData(sql: Sql, settings: Settings, job: Job, sink: Sink): Promise<void> {
-  const checker = new EntityChecker();
   const encoder = new TextEncoder();
-  const write = (text: string): Promise<void> => {
-    const chunk = encoder.encode(text);
-    checkItemSize(chunk.length);
-    return sink(chunk);
-  };
+  const write = (text: string): Promise<void> => sink(encoder.encode(text));
 
-  await write(`{"settings":${JSON.stringify(checked(SETTINGS_SCHEMA, settings, ['settings']))}`);
+  await write(`{"settings":${JSON.stringify(settings)}`);
   for (const name of LIST_NAMES) {
     await write(`,\n"${name}":[`);
     let separator = '\n';
     await readSnapshot(sql, name, async (rows, bytes) => {
-      const items = rows.map((row) => mapValues(row, fieldOf));
-      for (const item of items) checker.read(name, { ...item, ...ANY_BODY });
-      for (const group of inGroups(items, ITEMS_PER_WRITE)) {
-        await write(separator + group.map((item) => JSON.stringify(item)).join(',\n'));
+      for (const group of inGroups(rows, ITEMS_PER_WRITE)) {
+        await write(separator + group.map((row) => JSON.stringify(mapValues(row, fieldOf))).join(',\n'));
         separator = ',\n';
       }
       await job.advance(bytes);
@@ -50,5 +37,4 @@ export async function writeData(sql: Sql, settings: Settings, job: Job, sink: Si
     await write(']');
   }
   await write('}\n');
-  checker.finish();
 }
