@@ -1,5 +1,6 @@
 import { listNotes } from '../src/db/noteReads';
-import { CHECKLIST_BODY } from '../src/document/nodes';
+import { writeNote } from '../src/db/noteWrites';
+import { BLANK_BODY, CHECKLIST_BODY } from '../src/document/nodes';
 import { explainFailure } from '../src/i18n/failures';
 import { settled, startEditing } from './support/editing';
 import { writeTextNote } from './support/textNote';
@@ -101,6 +102,16 @@ describe('an emptied note', () => {
     app.editor().commands.clearContent();
     await leave();
     expect(await app.stored('new')).toBeUndefined();
+  });
+
+  it.each(['', 'oops'])('is discarded when a kill left it stored empty, after typing %j', async (typed) => {
+    await writeNote(app.db, { id: 'ghost', title: '', body: BLANK_BODY }, Date.now());
+    await settled(app.session.open('ghost'));
+    app.session.retitle(typed);
+    await wait(1100);
+    app.session.retitle('');
+    await leave();
+    expect(await app.stored('ghost')).toBeUndefined();
   });
 
   it('is never autosaved, and goes to Trash with what it held when opened', async () => {

@@ -28,6 +28,7 @@ export class Draft {
   content: NoteContent;
   /** What the database holds, or null while it has no row for this note. */
   private written: NoteContent | null;
+  private readonly hadNothingStored: boolean;
   private unwrittenMedia: Attachment[];
   private lastWithMedia: NoteContent | undefined;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -37,13 +38,14 @@ export class Draft {
   constructor(
     private readonly db: Database,
     private readonly opened: NoteEdit,
-    private readonly isNew: boolean,
+    isNew: boolean,
     /** Hears why each write failed, or null when it succeeded. */
     private readonly onWrite: (failure: unknown) => void,
   ) {
     this.id = opened.id;
     this.content = { title: opened.title, body: opened.body };
     this.written = isNew ? null : this.content;
+    this.hadNothingStored = isNew || isEmpty(opened);
     this.unwrittenMedia = opened.attachments ?? [];
   }
 
@@ -90,14 +92,16 @@ export class Draft {
     return this.writeInTurn(() => !isEmpty(this.content) || this.written === null);
   }
 
-  /** The last write. An emptied note goes to Trash with what it held, unless it is new and never held media. */
-  async finish(): Promise<NoteFate> {
+  /**
+   * The last write. An emptied note goes to Trash with what it held, unless it began empty and never held media.
+   * A body that the page has not understood may only look empty.
+   */
+  async finish(isUnderstood: boolean): Promise<NoteFate> {
     await this.save();
     const { opened, written } = this;
-    const isUntouched = this.content.title === opened.title && this.content.body === opened.body;
-    if (!isEmpty(this.content) || (isUntouched && !this.isNew)) return 'kept';
+    if (!isUnderstood || !isEmpty(this.content)) return 'kept';
 
-    const worthKeeping = this.isNew ? this.lastWithMedia : opened;
+    const worthKeeping = this.hadNothingStored ? this.lastWithMedia : opened;
     if (!worthKeeping) {
       if (written) await this.reporting(this.db.transaction((tx) => eraseNotes(tx, [this.id])));
       return 'discarded';
@@ -136,7 +140,7 @@ export class Draft {
     await writeNote(this.db, { ...this.opened, ...content, attachments }, Date.now());
     this.written = content;
     this.unwrittenMedia = this.unwrittenMedia.slice(attachments.length);
-    if (this.isNew && attachmentIdsOf(content.body).length > 0) this.lastWithMedia = content;
+    if (this.hadNothingStored && attachmentIdsOf(content.body).length > 0) this.lastWithMedia = content;
   }
 
   private async reporting(writing: Promise<void>): Promise<void> {

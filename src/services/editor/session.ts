@@ -161,7 +161,7 @@ export class EditorSession {
     this.state.setState({ isShown: false });
     try {
       await caughtUp;
-      const fate = await draft.finish();
+      const fate = await draft.finish(this.state.getState().access === 'editable');
       if (!isDeleted || fate !== 'kept') return this.end(fate);
       await trashNote(this.db, draft.id, Date.now());
       this.end('trashed');
