@@ -12,19 +12,19 @@ const element =
 
 const wholeNumber = (value: unknown): number => (Number.isInteger(value) ? (value as number) : 1);
 
-/** Each block takes its direction from its own text. */
+/** Puts bullets, boxes and bars on the side where their text starts. A child with its own would be passed over. */
 const OWN_DIRECTION = ' dir="auto"';
 
 const NODE_TAGS = new Map<string, Tags>(
   Object.entries({
-    paragraph: element('p', OWN_DIRECTION),
-    heading: ({ level }) => element(`h${Math.min(6, Math.max(1, wholeNumber(level)))}`, OWN_DIRECTION)({}),
-    bulletList: element('ul'),
-    orderedList: ({ start }) => [`<ol start="${wholeNumber(start)}">`, '</ol>'],
+    paragraph: element('p'),
+    heading: ({ level }) => element(`h${Math.min(6, Math.max(1, wholeNumber(level)))}`)({}),
+    bulletList: element('ul', OWN_DIRECTION),
+    orderedList: ({ start }) => [`<ol start="${wholeNumber(start)}"${OWN_DIRECTION}>`, '</ol>'],
     listItem: element('li'),
-    taskList: element('ul', ' class="tasks"'),
+    taskList: element('ul', ` class="tasks"${OWN_DIRECTION}`),
     taskItem: ({ checked }) => [checked ? '<li class="done">' : '<li>', '</li>'],
-    blockquote: element('blockquote'),
+    blockquote: element('blockquote', OWN_DIRECTION),
     codeBlock: () => ['<pre><code>', '</code></pre>'],
     horizontalRule: () => ['<hr>', ''],
     hardBreak: () => ['<br>', ''],

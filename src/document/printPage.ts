@@ -27,6 +27,7 @@ const STYLES = `
 body { margin: 0; color: #1a1a1a; font: 11pt/1.5 system-ui, sans-serif; overflow-wrap: anywhere; }
 header { margin-bottom: 12pt; padding-bottom: 8pt; border-bottom: 1px solid #d1d5db; font-size: 22pt; font-weight: 600; line-height: 1.25; }
 p, pre, h1, h2, h3, h4, h5, h6 { margin: 0 0 5pt; white-space: pre-wrap; }
+p, h1, h2, h3, h4, h5, h6 { unicode-bidi: plaintext; }
 p:empty { height: 1.5em; }
 h1, h2, h3, h4, h5, h6 { margin-top: 12pt; font-size: 11pt; line-height: 1.3; break-after: avoid; }
 h1 { font-size: 17pt; }
@@ -37,7 +38,7 @@ ul, ol { margin: 0; padding-inline-start: 28pt; }
 .tasks > li { list-style-type: '☐ '; }
 .tasks > .done { list-style-type: '☑\ufe0e '; }
 .done > p { color: #666; text-decoration: line-through; }
-blockquote { margin: 6pt 0; padding-left: 10pt; border-left: 3px solid #2563eb; color: #666; }
+blockquote { margin: 6pt 0; padding-inline-start: 10pt; border-inline-start: 3px solid #2563eb; color: #666; }
 code { font: 9.5pt/1.5 ui-monospace, Menlo, monospace; }
 pre, aside { margin: 6pt 0; padding: 8pt 10pt; border: 1px solid #d1d5db; border-radius: 6pt; tab-size: 4; }
 hr { margin: 12pt 0; border: 0; border-top: 1px solid #d1d5db; }
