@@ -1,4 +1,4 @@
-import type { Extensions } from '@tiptap/core';
+import { Extension, type Extensions } from '@tiptap/core';
 import { TaskItem, TaskList } from '@tiptap/extension-list';
 import { StarterKit } from '@tiptap/starter-kit';
 import { AttachmentBlock } from './attachment';
@@ -6,6 +6,12 @@ import { checkboxLabel } from './look';
 
 /** Puts bullets, boxes and bars on the side where their text starts. */
 const OWN_DIRECTION = { HTMLAttributes: { dir: 'auto' } };
+
+/** A tap under a last code block puts the cursor after it, since a phone has no arrow key to leave by. */
+const CursorBesideCode = Extension.create({
+  name: 'cursorBesideCode',
+  extendNodeSchema: ({ name }) => ({ createGapCursor: name === 'codeBlock' }),
+});
 
 /** Every node and mark that a body may hold, and undo. */
 export const NOTE_SCHEMA: Extensions = [
@@ -23,4 +29,5 @@ export const NOTE_SCHEMA: Extensions = [
     a11y: { checkboxLabel: (item) => item.textContent || checkboxLabel() },
   }),
   AttachmentBlock,
+  CursorBesideCode,
 ];

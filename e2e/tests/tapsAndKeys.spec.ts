@@ -96,3 +96,13 @@ test('Space presses a tab, a checkbox, a menu item and a radio button', async ({
   await control('radio', 'Teal').press('Space');
   await expect(control('radio', 'Teal')).toBeChecked();
 });
+
+test('a tap under a last code block leads out of it', async ({ home, editor }) => {
+  await home.launch();
+  await home.startNote();
+  await editor.type('``` code');
+  await editor.body.click();
+  await editor.type('below');
+  await expect(editor.body.locator('pre')).toHaveText('code');
+  await expect(editor.body.locator('p')).toHaveText('below');
+});
