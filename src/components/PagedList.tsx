@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import type { Pages } from '../hooks/usePages';
@@ -20,6 +20,8 @@ interface PagedListProps<Item> {
   pages: Pages<Item>;
   renderItem: ListRenderItem<Item>;
   whenEmpty: ReactNode;
+  /** Shown under the last row. */
+  footer?: ReactElement;
   /** The list goes back to its top when this changes. */
   subject?: unknown;
 }
@@ -38,6 +40,7 @@ export function PagedList<Item extends { id: string }>({
   pages,
   renderItem,
   whenEmpty,
+  footer,
   subject,
 }: PagedListProps<Item>): ReactNode {
   const list = useRef<FlashListRef<Item>>(null);
@@ -54,6 +57,7 @@ export function PagedList<Item extends { id: string }>({
       ref={list}
       data={pages.items}
       renderItem={renderItem}
+      ListFooterComponent={footer}
       keyExtractor={idOf}
       onEndReached={pages.loadMore}
       onEndReachedThreshold={1}

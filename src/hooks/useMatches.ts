@@ -15,6 +15,8 @@ const LATEST_ONLY = { placeholderData: keepPreviousData, gcTime: 0, structuralSh
 export interface Matches extends Pages<SearchHit> {
   /** The request that `items` answers, which for a moment is the one before the latest. */
   answered: SearchRequest | undefined;
+  /** Whether `items` ends with the last match. */
+  isComplete: boolean;
 }
 
 export function isSearchable(request: SearchRequest): boolean {
@@ -36,6 +38,7 @@ export function useMatches(request: SearchRequest): Matches {
   return {
     items: useMemo(() => data?.pages.flatMap(({ hits }) => hits), [data]),
     answered: data?.pages[0]?.request,
+    isComplete: !data?.pages.at(-1)?.next,
     failure: error,
     // A new function would render the list again at each key, before its answer is in.
     loadMore: useCallback(

@@ -43,11 +43,19 @@ export function Trash({ navigation, route }: InnerScreen<'Trash'>): ReactNode {
         pages={trash}
         renderItem={({ item }) => <TrashedPreview item={item} trashDays={trashDays} />}
         whenEmpty={
-          <EmptyNotice
-            icon="trash-can-outline"
-            title={t('trash.empty')}
-            hint={t('trash.emptyHint', { days: trashDays })}
-          />
+          matching ? (
+            <EmptyNotice
+              icon="trash-can-outline"
+              title={t('trash.noMatches')}
+              hint={t('trash.noMatchesHint')}
+            />
+          ) : (
+            <EmptyNotice
+              icon="trash-can-outline"
+              title={t('trash.empty')}
+              hint={t('trash.emptyHint', { days: trashDays })}
+            />
+          )
         }
       />
     </ScreenFrame>

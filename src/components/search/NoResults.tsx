@@ -7,6 +7,7 @@ import type { SearchRequest } from '../../search/request';
 import { activeFilters, type MissedMatches } from '../../services/missedMatches';
 import { EmptyNotice } from '../EmptyNotice';
 import { WordButton } from '../WordButton';
+import { TrashLink, type TrashLinkProps } from './TrashLink';
 
 function reasonFor(
   request: SearchRequest,
@@ -18,10 +19,8 @@ function reasonFor(
   return i18n.t(hasSearchWords(request.text) ? 'search.noneHint' : 'search.nonePass');
 }
 
-interface NoResultsProps {
-  request: SearchRequest;
+interface NoResultsProps extends TrashLinkProps {
   onClearFilters: () => void;
-  onShowTrash: (matching: SearchRequest) => void;
 }
 
 /** Says why a search found nothing, and offers the way to what it missed. */
@@ -38,13 +37,7 @@ export function NoResults({ request, onClearFilters, onShowTrash }: NoResultsPro
       {activeFilters(request).length > 0 && (
         <WordButton mode="outlined" label={t('search.clearFilters')} onPress={onClearFilters} />
       )}
-      {missed && missed.inTrash > 0 && (
-        <WordButton
-          icon="trash-can-outline"
-          label={t('search.inTrash', { count: missed.inTrash })}
-          onPress={() => onShowTrash(request)}
-        />
-      )}
+      <TrashLink request={request} onShowTrash={onShowTrash} />
     </EmptyNotice>
   );
 }

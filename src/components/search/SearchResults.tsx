@@ -1,5 +1,5 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -12,6 +12,7 @@ import { useAnnouncement } from '../access';
 import { NotePreview } from '../notes/NotePreview';
 import { PagedList } from '../PagedList';
 import { NoResults } from './NoResults';
+import { TrashLink } from './TrashLink';
 
 /** Asked for only once a page of results is in, so that counting never delays one. */
 function ResultCount({ answered }: { answered: SearchRequest }): ReactNode {
@@ -26,7 +27,7 @@ function ResultCount({ answered }: { answered: SearchRequest }): ReactNode {
       role="status"
       aria-live="polite"
       variant="labelMedium"
-      style={[styles.count, { color }]}
+      style={[styles.count, { color }, count === 0 && styles.onlySpoken]}
     >
       {text ?? ' '}
     </Text>
@@ -43,7 +44,8 @@ export function SearchResults({ request, ...ways }: SearchResultsProps): ReactNo
   const matches = useMatches(request);
   const folders = useFolders();
   const openNote = useNoteOpener();
-  const { answered } = matches;
+  const { answered, isComplete } = matches;
+  const { onShowTrash } = ways;
 
   const openAtMatch = useCallback(
     (id: string) => {
@@ -58,6 +60,10 @@ export function SearchResults({ request, ...ways }: SearchResultsProps): ReactNo
     ),
     [folders, openAtMatch],
   );
+  const trashLink = useMemo(
+    () => (answered && isComplete ? <TrashLink request={answered} onShowTrash={onShowTrash} /> : undefined),
+    [answered, isComplete, onShowTrash],
+  );
 
   return (
     <>
@@ -66,10 +72,15 @@ export function SearchResults({ request, ...ways }: SearchResultsProps): ReactNo
         pages={matches}
         subject={JSON.stringify(answered)}
         renderItem={renderHit}
+        footer={trashLink}
         whenEmpty={answered && <NoResults request={answered} {...ways} />}
       />
     </>
   );
 }
 
-const styles = StyleSheet.create({ count: { marginHorizontal: 16, marginVertical: 2 } });
+const styles = StyleSheet.create({
+  count: { marginHorizontal: 16, marginVertical: 2 },
+  // "No results" stands right under it.
+  onlySpoken: { opacity: 0 },
+});
