@@ -43,6 +43,9 @@ test('the editor files and tags a note, even before it has text', async ({ page,
   await home.startNote();
   await editor.more('Folder');
   await editor.press('New folder');
+  await editor.press('Cancel');
+  await expect(page.getByRole('radio', { name: 'Unfiled' })).toBeChecked();
+  await editor.press('New folder');
   await editor.giveName('Garden');
   await editor.more('Category tags');
   for (const name of ['Sprng', 'Unwanted']) {
@@ -63,6 +66,29 @@ test('the editor files and tags a note, even before it has text', async ({ page,
   await search.press('Category');
   await search.choose('Spring', 'radio');
   await expect(search.row('Seeds')).toContainText('Garden');
+});
+
+test('a search drops its filter on a category that is deleted', async ({ home, editor, search }) => {
+  await home.launch();
+  await home.startNote();
+  await editor.type('Seeds');
+  await editor.more('Category tags');
+  await editor.press('New category');
+  await editor.giveName('Spring');
+  await editor.press('Done');
+  await editor.leave();
+
+  await search.open('seed');
+  await search.press('Category');
+  await search.choose('Spring', 'radio');
+  await search.row('Seeds').click();
+  await editor.more('Category tags');
+  await editor.press('Delete Spring');
+  await editor.answer('Delete');
+  await editor.press('Done');
+  await editor.leave();
+  await expect(search.button('Category')).toHaveAttribute('aria-pressed', 'false');
+  await expect(search.titles).toHaveText(['Seeds']);
 });
 
 test('search catches up with a large folder that has just been deleted', async ({ page, home, search }) => {

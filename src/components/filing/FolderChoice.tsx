@@ -18,7 +18,11 @@ export function FolderChoice({ offersNew, ...sheet }: FolderChoiceProps): ReactN
   const { t } = useTranslation();
   const folders = useFolders() ?? [];
   const [isAdding, setAdding] = useState(false);
-  if (isAdding) return <FolderForm onSaved={sheet.onChoose} onClose={sheet.onClose} />;
+  const chooseNew = (folderId: string): void => {
+    sheet.onClose();
+    sheet.onChoose(folderId);
+  };
+  if (isAdding) return <FolderForm onSaved={chooseNew} onClose={() => setAdding(false)} />;
 
   const choices: Choice<string | null>[] = [
     { value: null, label: t('folders.unfiled'), icon: 'folder-outline' },
