@@ -34,8 +34,11 @@ test.describe('reminders', () => {
     await home.writeNote('Dentist', 'Bring the card');
     await home.row('Dentist').click();
     await editor.more('Reminder');
-    await planning.save({ Time: '08:59' });
-    await expect(page.getByText('Choose a time in the future')).toBeVisible();
+    const refusedField = page.getByText('Choose a time in the future').locator('..').locator('input');
+    await planning.save({ Date: '2027-03-26' });
+    await expect(refusedField).toHaveAccessibleName('Date');
+    await planning.save({ Date: '2027-03-27', Time: '08:59' });
+    await expect(refusedField).toHaveAccessibleName('Time');
     await planning.save({ Time: '09:02' });
     await editor.leave();
     await expect(home.row('Dentist')).toContainText('Mar 27, 9:02 AM');

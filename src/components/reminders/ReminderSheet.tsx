@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { alarmClock } from '../../device/alarms';
 import { useReminder, useReminderRemoval, useReminderSaving } from '../../hooks/useReminders';
+import { useToday } from '../../hooks/useToday';
 import { explainFailure } from '../../i18n/failures';
 import { REPEATS, type Reminder } from '../../model/entities';
 import type { ReminderOwner } from '../../model/reminders';
@@ -38,6 +39,8 @@ function ReminderForm({
   const [choice, setChoice] = useState(initial);
   const change = (part: Partial<TimingChoice>): void => setChoice((latest) => ({ ...latest, ...part }));
   const failure = saving.error && saving.variables === choice ? explainFailure(saving.error) : undefined;
+  const isDayPast = choice.day < useToday();
+  const [dayFailure, timeFailure] = isDayPast ? [failure, undefined] : [undefined, failure];
   const { openExactAlarmSettings } = alarmClock;
 
   return (
@@ -53,14 +56,14 @@ function ReminderForm({
         label={t('reminder.date')}
         initialValue={initial.day}
         onChange={(day = '') => change({ day })}
-        error={choice.day ? undefined : t('refusals.required')}
+        error={choice.day ? dayFailure : t('refusals.required')}
       />
       <DateField
         mode="time"
         label={t('reminder.time')}
         initialValue={initial.time}
         onChange={(time = '') => change({ time })}
-        error={choice.time ? failure : t('refusals.required')}
+        error={choice.time ? timeFailure : t('refusals.required')}
       />
       <Text variant="labelLarge" aria-hidden style={[styles.label, { color: palette.onSurfaceVariant }]}>
         {t('reminder.repeat')}
