@@ -8,6 +8,7 @@ import { EditorHeader } from '../components/editor/EditorHeader';
 import { FormatBar } from '../components/editor/FormatBar';
 import { MatchBar } from '../components/editor/MatchBar';
 import { NoteBody } from '../components/editor/NoteBody';
+import { PerNote } from '../components/editor/PerNote';
 import { SaveStatus } from '../components/editor/SaveStatus';
 import { TitleField } from '../components/editor/TitleField';
 import { SilenceBanner } from '../components/reminders/SilenceBanner';
@@ -42,7 +43,9 @@ export const Editor = memo(function Editor(): ReactNode {
           <EditorHeader />
           <SaveStatus />
           <SilenceBanner isInEditor />
-          <TitleField />
+          <PerNote>
+            <TitleField />
+          </PerNote>
         </Controls>
         <NoteBody />
         <Controls>

@@ -7,6 +7,7 @@ import { useEditorState, useNotebook } from '../../store/notebook';
 import type { IconName } from '../../theme/ThemeRoot';
 import { usePalette } from '../../theme/themes';
 import { RoundButton } from '../RoundButton';
+import { PerNote } from './PerNote';
 
 const FORMAT_ICONS: Record<Format, IconName> = {
   bold: 'format-bold',
@@ -53,16 +54,18 @@ export function FormatBar(): ReactNode {
       aria-label={t('editor.toolbar')}
       style={[styles.bar, { borderColor: palette.outlineVariant }]}
     >
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="always"
-        contentContainerStyle={styles.buttons}
-      >
-        {FORMATS.map((format) => (
-          <FormatButton key={format} format={format} isOn={active.includes(format)} />
-        ))}
-      </ScrollView>
+      <PerNote>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="always"
+          contentContainerStyle={styles.buttons}
+        >
+          {FORMATS.map((format) => (
+            <FormatButton key={format} format={format} isOn={active.includes(format)} />
+          ))}
+        </ScrollView>
+      </PerNote>
     </View>
   );
 }
