@@ -23,6 +23,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* As on a phone, a word that is wider than its row breaks instead of pushing the row apart. */
+      :where([dir='auto']) {
+        min-width: 0;
+      }
       input:focus,
       textarea:focus {
         outline: none;

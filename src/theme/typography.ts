@@ -35,5 +35,7 @@ export const TYPE_SCALE = mapValues(MD3LightTheme.fonts, (font, variant) => ({
   ...font,
   ...INTER.regular,
   letterSpacing: 0,
+  // Paper would impose the app's direction, which moves the punctuation of Arabic or Hebrew to the wrong end.
+  writingDirection: 'auto',
   ...VARIANTS[variant],
 })) as TypeScale;

@@ -23,7 +23,7 @@ export function GoalHistory({ goal, onClose }: { goal: Goal; onClose: () => void
     <BottomSheet
       title={t('goals.history')}
       onClose={onClose}
-      buttons={<WordButton label={t('common.done')} onPress={onClose} />}
+      buttons={<WordButton mode="contained" label={t('common.done')} onPress={onClose} />}
     >
       {error && <LoadFailure failure={error} onRetry={refetch} />}
       {entries?.length === 0 && (

@@ -24,7 +24,7 @@ export function TrashedPreview({ item, trashDays }: { item: TrashedItem; trashDa
   return (
     <Panel testID="trashed-item">
       <View style={styles.heading}>
-        <Text variant="titleMedium" numberOfLines={1} style={styles.title}>
+        <Text variant="titleMedium" numberOfLines={1} style={[styles.words, styles.title]}>
           {item.title || t('note.untitled')}
         </Text>
         <SmallTag
@@ -32,7 +32,11 @@ export function TrashedPreview({ item, trashDays }: { item: TrashedItem; trashDa
         />
       </View>
       {snippet !== '' && (
-        <Text variant="bodyMedium" numberOfLines={2} style={{ color: palette.onSurfaceVariant }}>
+        <Text
+          variant="bodyMedium"
+          numberOfLines={2}
+          style={[styles.words, { color: palette.onSurfaceVariant }]}
+        >
           {snippet}
         </Text>
       )}
@@ -46,6 +50,7 @@ export function TrashedPreview({ item, trashDays }: { item: TrashedItem; trashDa
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 2 },
+  words: { textAlign: 'auto' },
   title: { flex: 1 },
   buttons: {
     flexDirection: 'row',

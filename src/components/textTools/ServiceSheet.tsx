@@ -105,7 +105,9 @@ export function ServiceSheet({
       </View>
       <Passage label={t(source.isSelection ? 'textService.selection' : 'textService.wholeNote')}>
         <ScrollView nestedScrollEnabled tabIndex={0} style={styles.source}>
-          <Text variant="bodyMedium">{source.text}</Text>
+          <Text variant="bodyMedium" style={styles.prose}>
+            {source.text}
+          </Text>
         </ScrollView>
       </Passage>
       {children}
@@ -115,7 +117,7 @@ export function ServiceSheet({
             {(isList ? lines : [lines.join('\n')]).map((text, index) => (
               <View key={index} style={styles.point}>
                 {isList && <Text variant="bodyMedium">{BULLET}</Text>}
-                <Text variant="bodyMedium" style={styles.words}>
+                <Text variant="bodyMedium" style={[styles.prose, styles.words]}>
                   {text}
                 </Text>
               </View>
@@ -134,5 +136,6 @@ const styles = StyleSheet.create({
   // Half a line shows that there is more.
   source: { maxHeight: 92 },
   point: { flexDirection: 'row', gap: 8 },
+  prose: { textAlign: 'auto' },
   words: { flex: 1 },
 });
