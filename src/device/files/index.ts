@@ -2,6 +2,10 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import type { FileArea, FreeBytes } from './contract';
 
+/** Expo knows a typed array by its constructor's name, and crashes on a subclass such as `Buffer`. */
+const plain = ({ buffer, byteOffset, length }: Uint8Array): Uint8Array =>
+  new Uint8Array(buffer, byteOffset, length);
+
 function areaAt(root: () => Directory): FileArea {
   const fileAt = (path: string): File => new File(root(), path);
 
@@ -28,7 +32,7 @@ function areaAt(root: () => Directory): FileArea {
       if (uri.startsWith('content:')) await copyAsync({ from: uri, to: target(path).uri });
       else await new File(uri)[how](target(path), { overwrite: true });
     },
-    writeBytes: async (path, bytes) => target(path).write(bytes),
+    writeBytes: async (path, bytes) => target(path).write(plain(bytes)),
     writeBase64: async (path, base64) => target(path).write(base64, { encoding: 'base64' }),
     readBase64: async (path) => fileAt(path).base64(),
     async openReader(path) {
@@ -47,7 +51,7 @@ function areaAt(root: () => Directory): FileArea {
       const file = target(path);
       file.create({ overwrite: true });
       const handle = file.open(FileMode.WriteOnly);
-      return { write: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+      return { write: async (bytes) => handle.writeBytes(plain(bytes)), close: async () => handle.close() };
     },
     copy: async (from, to) => existing(from).copy(target(to), { overwrite: true }),
     move: async (from, to) => existing(from).move(target(to), { overwrite: true }),
