@@ -69,3 +69,17 @@ test('a note opens with its title and the toolbar at their start', async ({ home
   await expect(editor.title).toHaveJSProperty('scrollTop', 0);
   await expect(editor.button('Quote')).toHaveAttribute('aria-pressed', 'true');
 });
+
+test('deeply nested lists and quotes keep their words on the page', async ({ home, editor }) => {
+  const levels = ['<ul><li>', '<ul data-type="taskList"><li data-type="taskItem">', '<blockquote>'];
+  await home.launch();
+  for (const level of levels) {
+    await home.startNote();
+    await editor.paste({ 'text/html': `${`${level}<p>a</p>`.repeat(22)}<p>z</p>` });
+    const deepest = editor.body.getByText('z', { exact: true });
+    expect((await inkOf(deepest)).left).toBeGreaterThan(200);
+    expect((await inkOf(deepest)).right).toBeLessThanOrEqual(344);
+    await expect(editor.frame.locator('#scroller')).toHaveJSProperty('scrollWidth', 360);
+    await editor.leave();
+  }
+});

@@ -44,7 +44,8 @@ a {
 ul,
 ol {
   margin: 0 0 6px;
-  padding-inline-start: 32px;
+  /* Each level indents less than the last, so that no depth pushes its words off the page. */
+  padding-inline-start: min(32px, 10%);
 }
 
 li::marker {
@@ -53,7 +54,7 @@ li::marker {
 
 blockquote {
   margin: 8px 0;
-  padding-inline-start: 12px;
+  padding-inline-start: min(12px, 4%);
   border-inline-start: 3px solid var(--primary);
   color: var(--onSurfaceVariant);
 }
@@ -86,6 +87,10 @@ hr {
   list-style: none;
 }
 
+[data-type='taskList'] [data-type='taskList'] {
+  margin-inline-start: min(0px, 10% - 32px);
+}
+
 [data-type='taskList'] > li {
   display: flex;
 }
@@ -114,6 +119,13 @@ hr {
   height: 20px;
   margin: 0;
   accent-color: var(--primary);
+}
+
+/* The system's empty box is filled grey in the dark theme. */
+[data-type='taskList'] input:not(:checked) {
+  border: 2px solid var(--outline);
+  border-radius: 3px;
+  appearance: none;
 }
 
 [data-checked='true'] > div > p {
