@@ -21,6 +21,13 @@ test('folders are made, renamed, recoloured and deleted, and their notes stay', 
   await home.giveName('Office');
   await home.press('Back');
 
+  await home.goTo('Settings');
+  await home.press('Default folder: Unfiled');
+  const icon = page.getByRole('radio', { name: 'Office' }).locator('[aria-hidden]');
+  await expect(icon).toHaveCSS('color', 'rgb(22, 163, 74)');
+  await home.choose('Unfiled', 'radio');
+  await home.press('Back');
+
   await home.press('Office');
   await home.writeNote('Filed');
   await expect(home.titles).toHaveText(['Filed']);

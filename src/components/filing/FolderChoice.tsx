@@ -14,17 +14,11 @@ interface FolderChoiceProps {
   onClose: () => void;
 }
 
-export function FolderChoice({ offersNew, ...sheet }: FolderChoiceProps): ReactNode {
+/** Unfiled, and then every folder in its colour. */
+export function useFolderChoices(): Choice<string | null>[] {
   const { t } = useTranslation();
   const folders = useFolders() ?? [];
-  const [isAdding, setAdding] = useState(false);
-  const chooseNew = (folderId: string): void => {
-    sheet.onClose();
-    sheet.onChoose(folderId);
-  };
-  if (isAdding) return <FolderForm onSaved={chooseNew} onClose={() => setAdding(false)} />;
-
-  const choices: Choice<string | null>[] = [
+  return [
     { value: null, label: t('folders.unfiled'), icon: 'folder-outline' },
     ...folders.map(({ id, name, color }) => ({
       value: id,
@@ -33,6 +27,18 @@ export function FolderChoice({ offersNew, ...sheet }: FolderChoiceProps): ReactN
       iconColor: color,
     })),
   ];
+}
+
+export function FolderChoice({ offersNew, ...sheet }: FolderChoiceProps): ReactNode {
+  const { t } = useTranslation();
+  const choices = useFolderChoices();
+  const [isAdding, setAdding] = useState(false);
+  const chooseNew = (folderId: string): void => {
+    sheet.onClose();
+    sheet.onChoose(folderId);
+  };
+  if (isAdding) return <FolderForm onSaved={chooseNew} onClose={() => setAdding(false)} />;
+
   return (
     <ChoiceSheet {...sheet} choices={choices}>
       {offersNew && (
