@@ -27,6 +27,10 @@
       :where([dir='auto']) {
         min-width: 0;
       }
+      /* A field scrolls into view with its label and its error. */
+      input {
+        scroll-margin-block: 32px;
+      }
       input:focus,
       textarea:focus {
         outline: none;

@@ -169,3 +169,15 @@ test('a goal explains bad values, takes either decimal mark and records its prog
   await planning.option('Run', 'Progress history');
   await expect(page.getByTestId('goal-entry')).toContainText(['−0.25', '+1']);
 });
+
+test('Save brings a wrong field into view when the keyboard leaves little room', async ({
+  page,
+  home,
+  planning,
+}) => {
+  await page.setViewportSize({ width: 360, height: 340 });
+  await home.launch();
+  await planning.setGoal({ Current: 'some', Target: '5', Title: 'Run' });
+  await expect(planning.field('Current')).toBeFocused();
+  await expect(page.getByText('Enter a number, such as')).toBeInViewport();
+});

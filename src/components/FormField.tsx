@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type RefAttributes } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from 'react-native-paper';
 import { usePalette } from '../theme/themes';
@@ -49,7 +49,7 @@ export function FormField({
   error,
   style,
   ...input
-}: FieldLabels & Omit<TextInputProps, 'value'>): ReactNode {
+}: FieldLabels & Omit<TextInputProps, 'value'> & RefAttributes<TextInput>): ReactNode {
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
   return (

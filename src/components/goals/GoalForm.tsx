@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { useGoalSaving } from '../../hooks/useGoals';
 import { decimalMark } from '../../i18n/amounts';
 import { explainFailure } from '../../i18n/failures';
@@ -18,14 +18,19 @@ export function GoalForm({ goal, onClose }: { goal?: Goal; onClose: () => void }
   const [initial] = useState(() => ({ ...typedGoal(goal, decimalMark()), deadline: goal?.deadline ?? null }));
   const [typed, setTyped] = useState(initial);
   const [showsFaults, setShowsFaults] = useState(false);
+  const inputs = useRef(new Map<GoalField, TextInput | null>()).current;
   const { values, faults } = readGoal(typed, decimalMark());
 
   const change = (part: Partial<typeof initial>): void => setTyped((latest) => ({ ...latest, ...part }));
   const save = (): void => {
     setShowsFaults(true);
+    // With the keyboard up, the field at fault may be out of view.
+    const [, firstAtFault] = [...inputs].find(([name]) => name in faults) ?? [];
+    firstAtFault?.focus();
     if (values) saving.mutate({ ...values, deadline: typed.deadline }, { onSuccess: () => onClose() });
   };
   const field = (name: GoalField): ComponentProps<typeof FormField> => ({
+    ref: (input) => void inputs.set(name, input),
     label: t(`goals.fields.${name}`),
     defaultValue: initial[name],
     onChangeText: (text) => change({ [name]: text }),
