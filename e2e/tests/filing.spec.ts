@@ -139,3 +139,23 @@ test('Home keeps its place after a note is read, and goes up to one that is new'
   await home.writeNote('Fresh');
   await expect(home.row('Fresh')).toBeInViewport();
 });
+
+test.describe('with a finger', () => {
+  test.use({ hasTouch: true });
+
+  test('the menu of a long press stays open as the finger lifts', async ({ page, home, editor }) => {
+    await home.launch();
+    await home.writeNote('Held');
+    await home.row('Held').hover();
+    const { x, y } = (await home.row('Held').boundingBox())!;
+    const devtools = await page.context().newCDPSession(page);
+    const touchPoints = [{ x: x + 150, y: y + 20 }];
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+    await page.getByRole('menu').waitFor();
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints });
+    await page.getByRole('menuitem', { name: 'Pin' }).tap();
+    await expect(page.getByRole('heading', { name: 'Pinned' })).toBeVisible();
+    await home.row('Held').tap();
+    await expect(editor.title).toHaveValue('Held');
+  });
+});

@@ -1,5 +1,5 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { memo, useRef, type ReactNode } from 'react';
+import { StyleSheet, Text, View, type GestureResponderEvent } from 'react-native';
 import { i18n } from '../../i18n';
 import { dayLabel, momentLabel } from '../../i18n/dates';
 import type { AttachmentKind, Day, Folder, Instant } from '../../model/entities';
@@ -38,8 +38,15 @@ interface NotePreviewProps {
 export const NotePreview = memo(function NotePreview(note: NotePreviewProps): ReactNode {
   const { id, folder, day, remindAt, mediaKinds, onOpen, onHold } = note;
   const palette = usePalette();
+  const isHeld = useRef(false);
   const holding = onHold && {
-    onLongPress: () => onHold(id),
+    onTouchStart: () => (isHeld.current = false),
+    onLongPress: () => {
+      isHeld.current = true;
+      onHold(id);
+    },
+    // As the finger lifts, a browser would click whatever the hold has put under it.
+    onTouchEnd: (lift: GestureResponderEvent) => isHeld.current && lift.preventDefault(),
     onAccessibilityAction: () => onHold(id),
     accessibilityActions: [{ name: 'longpress', label: i18n.t('note.actions') }],
   };
