@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../theme/motion';
 import { usePalette } from '../theme/themes';
+import { ButtonRow } from './ButtonRow';
 import { Overlay } from './Overlay';
 import { SecondTapsIgnored } from './TapShield';
 
@@ -40,7 +41,7 @@ export function BottomSheet({ title, hidesTitle, onClose, buttons, children }: B
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
-        {buttons && <View style={styles.buttons}>{buttons}</View>}
+        {buttons && <ButtonRow style={styles.buttons}>{buttons}</ButtonRow>}
       </Animated.View>
     </Overlay>
   );
@@ -52,12 +53,5 @@ const styles = StyleSheet.create({
   handle: { alignSelf: 'center', width: 40, height: 5, marginVertical: 10, borderRadius: 3 },
   title: { flexShrink: 0, paddingHorizontal: 16, marginBottom: 8 },
   content: { paddingHorizontal: 16 },
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: 8,
-    paddingHorizontal: 16,
-    paddingTop: 8,
-  },
+  buttons: { paddingHorizontal: 16, paddingTop: 8 },
 });

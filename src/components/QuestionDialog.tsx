@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useQuestion } from '../store/questions';
 import { usePalette } from '../theme/themes';
+import { ButtonRow } from './ButtonRow';
 import { Overlay } from './Overlay';
 import { SecondTapsIgnored } from './TapShield';
 import { WordButton } from './WordButton';
@@ -30,14 +31,14 @@ export function QuestionDialog(): ReactNode {
             {asked.hint}
           </Text>
         </ScrollView>
-        <View style={styles.buttons}>
+        <ButtonRow style={styles.buttons}>
           <WordButton label={t('common.cancel')} onPress={() => asked.answer(false)} />
           <WordButton
             label={asked.action}
             isDestructive={!asked.isHarmless}
             onPress={() => asked.answer(true)}
           />
-        </View>
+        </ButtonRow>
       </View>
     </Overlay>
   );
@@ -47,5 +48,5 @@ const styles = StyleSheet.create({
   place: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 24, paddingVertical: 64 },
   dialog: { flexShrink: 1, width: '100%', maxWidth: 400, borderRadius: 16 },
   words: { gap: 12, padding: 24, paddingBottom: 8 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 4, padding: 12 },
+  buttons: { padding: 12 },
 });

@@ -12,7 +12,7 @@ import type { Pages } from './usePages';
 /** The last answer stays on screen until the next is in, and is then forgotten. */
 const LATEST_ONLY = { placeholderData: keepPreviousData, gcTime: 0, structuralSharing: false };
 
-export interface Matches extends Pages<SearchHit> {
+interface Matches extends Pages<SearchHit> {
   /** The request that `items` answers, which for a moment is the one before the latest. */
   answered: SearchRequest | undefined;
   /** Whether `items` ends with the last match. */

@@ -4,7 +4,7 @@ import type { SavedBackup } from '../services/backup/pack';
 import type { RestoreOffer } from '../services/backup/restore';
 import type { RestoreMode } from '../db/backup/staging';
 
-export type TransferStep =
+type TransferStep =
   | { kind: 'working'; progress: Progress }
   | { kind: 'choosing'; offer: RestoreOffer; answer: (mode: RestoreMode) => void }
   | { kind: 'saved'; backup: SavedBackup }

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ButtonRow } from '../components/ButtonRow';
 import { EmptyNotice } from '../components/EmptyNotice';
 import { ScreenFrame, TitleBar } from '../components/ScreenFrame';
 import { NoteChooser } from '../components/textTools/NoteChooser';
@@ -51,7 +52,7 @@ export default function Scan({ route: { params } }: OuterScreen<'Scan'>): ReactN
           <EmptyNotice icon="cellphone" title={t('scan.needsPhone')} hint={t('scan.needsPhoneHint')} />
         )}
         {text.trim() !== '' && !progress.isBusy && (
-          <View style={styles.buttons}>
+          <ButtonRow style={styles.buttons}>
             <WordButton label={t('common.copy')} onPress={() => copyText(text)} />
             <WordButton label={t('home.newNote')} onPress={() => deliver(startNote)} />
             <WordButton
@@ -59,7 +60,7 @@ export default function Scan({ route: { params } }: OuterScreen<'Scan'>): ReactN
               label={t('scan.insert')}
               onPress={() => (params.into === 'openNote' ? insert() : setChoosingNote(true))}
             />
-          </View>
+          </ButtonRow>
         )}
       </KeyboardAvoidingView>
     </ScreenFrame>
@@ -68,12 +69,5 @@ export default function Scan({ route: { params } }: OuterScreen<'Scan'>): ReactN
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: 8,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-  },
+  buttons: { paddingHorizontal: 16, paddingVertical: 12 },
 });

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { explainFailure } from '../i18n/failures';
 
-export interface Notice {
+interface Notice {
   text: string;
   action?: { label: string; onPress: () => void };
 }

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { i18n } from '../i18n';
 
-export interface Question {
+interface Question {
   title: string;
   hint: string;
   /** The label of the button that goes ahead. */

@@ -2,7 +2,7 @@ import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-nati
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palettes';
 import { TYPE_SCALE } from './typography';
 
-export type NotebookTheme = MD3Theme & { colors: Palette };
+type NotebookTheme = MD3Theme & { colors: Palette };
 
 /** Sets every Material role, since Paper's own are tinted purple. */
 function themeFrom(base: MD3Theme, palette: Palette): NotebookTheme {

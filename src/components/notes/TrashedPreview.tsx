@@ -6,6 +6,7 @@ import type { TrashedItem } from '../../db/trashTable';
 import { useDestroying, useUntrashing } from '../../hooks/useTrash';
 import { daysLeftInTrash } from '../../model/trash';
 import { usePalette } from '../../theme/themes';
+import { ButtonRow } from '../ButtonRow';
 import { Panel } from '../Panel';
 import { SmallTag } from '../SmallTag';
 import { ignoreSecondTap } from '../TapShield';
@@ -40,10 +41,10 @@ export function TrashedPreview({ item, trashDays }: { item: TrashedItem; trashDa
           {snippet}
         </Text>
       )}
-      <View style={styles.buttons}>
+      <ButtonRow style={styles.buttons}>
         <WordButton isDestructive label={t('trash.deleteForever')} onPress={() => destroying.mutate(item)} />
         <WordButton label={t('trash.restore')} onPress={restore} />
-      </View>
+      </ButtonRow>
     </Panel>
   );
 }
@@ -52,11 +53,5 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 2 },
   words: { textAlign: 'auto' },
   title: { flex: 1 },
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    marginBottom: -8,
-    marginEnd: -8,
-  },
+  buttons: { marginBottom: -8, marginEnd: -8 },
 });
