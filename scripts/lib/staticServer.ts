@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 
-export interface StaticServer {
+interface StaticServer {
   address: string;
   stop(): void;
 }

@@ -5,7 +5,7 @@ import {
 } from 'expo-speech-recognition';
 import { Refusal } from '../model/refusal';
 
-export interface Recognition {
+interface Recognition {
   language: string;
   /** False when the audio may go to Apple's or Google's servers. */
   isOnDevice: boolean;

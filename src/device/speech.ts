@@ -5,7 +5,7 @@ import { Refusal } from '../model/refusal';
 /** A browser that has no voices never answers. */
 const VOICES_PATIENCE_MS = 5000;
 
-export interface Delivery {
+interface Delivery {
   /** One of `installedVoices`: iOS stays silent for any other. Without one the system chooses. */
   voice?: string;
   rate: number;

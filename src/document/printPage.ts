@@ -12,7 +12,7 @@ export interface Figure {
   shape?: 'small' | 'tall';
 }
 
-export interface Printable {
+interface Printable {
   /** Names the document. */
   title: string;
   /** False when the title is only the body's first line, which would then be printed twice. */

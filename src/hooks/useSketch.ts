@@ -19,7 +19,7 @@ import { cacheKeys } from './cacheKeys';
 import { useMediaPlacer } from './useMediaAdding';
 import { describeBlocks } from './useMediaBlocks';
 
-export interface SavedDrawing {
+interface SavedDrawing {
   row: Attachment;
   sketch: Sketch;
 }

@@ -11,7 +11,7 @@ export interface DayRange {
 }
 
 export const RANGE_PRESETS = ['today', 'last7Days', 'last30Days', 'thisYear'] as const;
-export type RangePreset = (typeof RANGE_PRESETS)[number];
+type RangePreset = (typeof RANGE_PRESETS)[number];
 
 export function presetRange(preset: RangePreset, now: Instant): DayRange {
   if (preset === 'thisYear')

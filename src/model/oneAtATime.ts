@@ -1,4 +1,4 @@
-export type InTurn = <Result>(job: () => Promise<Result>) => Promise<Result>;
+type InTurn = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
 /** A queue: each job starts once the one before it has settled. */
 export function oneAtATime(): InTurn {

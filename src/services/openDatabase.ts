@@ -17,7 +17,7 @@ export function currentGeneration(): number {
   return generation;
 }
 
-export interface OpenedDatabase {
+interface OpenedDatabase {
   db: Database;
   settings: Settings;
   firstNotes: NoteSummary[];

@@ -1,7 +1,7 @@
 import type { Size } from '../../model/media';
 
 /** A phone may give the size before rotation, so only the long and short side can be relied on. */
-export interface ClipMeasures extends Size {
+interface ClipMeasures extends Size {
   durationMs: number;
 }
 

@@ -28,7 +28,7 @@ export interface PageLook {
   checkboxLabel: string;
 }
 
-export interface NoteLoad {
+interface NoteLoad {
   /** Tags the page's edits, so that none reaches another note. */
   load: number;
   body: DocNode;

@@ -5,7 +5,7 @@ import type { PageLink } from './pageLink';
 
 let lastLoad = 0;
 
-export interface MirrorOptions {
+interface MirrorOptions {
   takesFocus: boolean;
   /** Shown, read-only, in place of a body that the page cannot take. */
   storedText: string;

@@ -6,7 +6,7 @@ import { Refusal } from '../../model/refusal';
 export const PAGE_PATIENCE_MS = 20_000;
 
 /** The mounted WebView. */
-export interface PagePort {
+interface PagePort {
   send(call: PageCall): void;
   raiseKeyboard(): void;
 }

@@ -4,7 +4,7 @@ import { clockOf } from '../../model/media';
 import { previewDataUri } from '../media/pictures';
 import type { OutgoingNote } from './outgoing';
 
-export type FigureLabels = Record<AttachmentKind | 'missing', string>;
+type FigureLabels = Record<AttachmentKind | 'missing', string>;
 
 /** The page reaches the system as one string, so its pictures share about this many characters. */
 const ROOM_FOR_PICTURES = 10_000_000;
