@@ -7,6 +7,11 @@ export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
 
 const laterTurn = () => fs.promises.access('.');
 
+/** Expo's native side knows a typed array by its constructor's name, so a `Buffer` is not one. */
+function checkKind({ constructor }: Uint8Array) {
+  if (constructor.name !== 'Uint8Array') throw new Error('unordered_map::at: key not found');
+}
+
 abstract class Entry {
   protected path: string;
 
@@ -75,6 +80,7 @@ export class File extends Entry {
   }
 
   write(content: string | Uint8Array, { encoding = 'utf8' as BufferEncoding } = {}) {
+    if (typeof content !== 'string') checkKind(content);
     phoneDisk.beforeChange('write', this.path);
     fs.writeFileSync(this.path, content, { encoding });
   }
@@ -97,6 +103,7 @@ export class File extends Entry {
         return count === length ? bytes : bytes.slice(0, count);
       },
       writeBytes(bytes: Uint8Array) {
+        checkKind(bytes);
         phoneDisk.beforeChange('write', path);
         this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
       },
