@@ -165,3 +165,18 @@ test('a long screenshot is wide and sharp enough to read, in the note and in its
   const { images } = await printToPdf(page, await htmlPrintedBy(page, () => media.more('Export PDF')));
   expect(images).toHaveLength(3);
 });
+
+test('a picture that the browser cannot shrink is refused, and never stored as an empty file', async ({
+  page,
+  home,
+  media,
+}) => {
+  const picture = await drawnPicture(page, { width: 3000, height: 2000 });
+  // What a browser answers for a canvas that is too large for it.
+  await page.evaluate(() => void (HTMLCanvasElement.prototype.toDataURL = () => 'data:,'));
+  await home.startNote();
+  await media.insertPictures(picture);
+  await expect(home.notice).toContainText('too large for this browser');
+  await expect(media.blocks).toHaveCount(0);
+  await expect.poll(() => mediaFiles(page)).toEqual([]);
+});

@@ -1,15 +1,15 @@
 import type { Size } from '../../model/media';
 import { JPEG_QUALITY, type EncodedType } from './contract';
 
-const URI_LIFETIME_MS = 60_000;
-
-/** Draws a picture or a video's frame at that size, and returns a temporary URI for it. */
+/** Draws a picture or a video's frame at that size, and returns it as a URI. */
 export async function encodeFrame(source: CanvasImageSource, size: Size, type: EncodedType): Promise<string> {
-  const canvas = new OffscreenCanvas(size.width, size.height);
-  const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
+  const { width, height } = size;
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const context = canvas.getContext('2d') as CanvasRenderingContext2D;
   context.imageSmoothingQuality = 'high';
-  context.drawImage(source, 0, 0, size.width, size.height);
-  const uri = URL.createObjectURL(await canvas.convertToBlob({ type, quality: JPEG_QUALITY }));
-  setTimeout(() => URL.revokeObjectURL(uri), URI_LIFETIME_MS);
+  context.drawImage(source, 0, 0, width, height);
+  // Chromium makes a blob only in idle time, of which a progress bar leaves a slow device none for seconds.
+  const uri = canvas.toDataURL(type, JPEG_QUALITY);
+  if (!uri.startsWith(`data:${type}`)) throw new Error('The picture is too large for this browser');
   return uri;
 }
