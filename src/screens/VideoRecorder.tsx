@@ -2,11 +2,12 @@ import { once } from 'es-toolkit/function';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { EmptyNotice } from '../components/EmptyNotice';
 import { RecorderButton, RecorderButtons, UnkeptRecording } from '../components/media/RecorderParts';
 import { Viewfinder } from '../components/media/Viewfinder';
 import type { Camcorder } from '../components/media/Viewfinder/contract';
+import { ProgressBar } from '../components/ProgressBar';
 import { ScreenFrame, TitleBar } from '../components/ScreenFrame';
 import { useLagging } from '../hooks/useLagging';
 import { useTake } from '../hooks/useTake';
@@ -46,9 +47,7 @@ function Finishing({ progress }: { progress?: number }): ReactNode {
   const title = t(isSaving ? 'recorder.saving' : 'recorder.compressing');
   return (
     <EmptyNotice icon="video-outline" title={title} hint={isSaving ? '' : t('recorder.compressingHint')}>
-      <View style={styles.progress}>
-        <ProgressBar aria-label={title} indeterminate={isSaving} progress={progress} />
-      </View>
+      <ProgressBar label={title} fraction={progress} style={styles.progress} />
     </EmptyNotice>
   );
 }
@@ -109,5 +108,5 @@ export default function VideoRecorder({ route }: OuterScreen<'VideoRecorder'>): 
 const styles = StyleSheet.create({
   viewfinder: { flex: 1, backgroundColor: MEDIA_GROUNDS.screen },
   stopwatch: { marginEnd: 12, fontVariant: ['tabular-nums'] },
-  progress: { width: 240, height: 4, marginTop: 8 },
+  progress: { width: 240, marginTop: 8 },
 });

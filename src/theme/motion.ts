@@ -13,6 +13,11 @@ const ENTRANCES = {
   rise: { from: { opacity: 0, transform: [{ translateY: 32 }] } },
 } satisfies Record<string, CSSAnimationKeyframes>;
 
+const BUSY_LOOPS = {
+  sweep: { from: { transform: [{ translateX: '-100%' }] }, to: { transform: [{ translateX: '100%' }] } },
+  glow: { '50%': { opacity: 0.4 } },
+} satisfies Record<string, CSSAnimationKeyframes>;
+
 /** In a browser an exit animates a copy of the view, which would go on catching taps. */
 export const FADE_AWAY = Platform.OS === 'web' ? undefined : FadeOut.duration(MOTION_MS);
 
@@ -27,5 +32,15 @@ export function useEntrance(kind: keyof typeof ENTRANCES): CSSAnimationPropertie
     animationName: ENTRANCES[kind],
     animationDuration: useMotionMs(),
     animationTimingFunction: 'ease-out',
+  };
+}
+
+/** A style that shows work going on: it sweeps across its place, or glows for someone who asked for less motion. */
+export function useBusyLoop(): CSSAnimationProperties {
+  return {
+    animationName: BUSY_LOOPS[useReducedMotion() ? 'glow' : 'sweep'],
+    animationDuration: 1500,
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'ease-in-out',
   };
 }

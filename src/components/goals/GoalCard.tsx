@@ -2,15 +2,14 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import Animated from 'react-native-reanimated';
 import { useAddingOne } from '../../hooks/useGoals';
 import { amountLabel } from '../../i18n/amounts';
 import type { Goal } from '../../model/entities';
 import { progressPercent } from '../../model/goals';
-import { useMotionMs } from '../../theme/motion';
 import { usePalette } from '../../theme/themes';
 import { DueTag } from '../DueTag';
 import { Panel } from '../Panel';
+import { ProgressBar } from '../ProgressBar';
 import { RoundButton } from '../RoundButton';
 import { SmallTag } from '../SmallTag';
 import { WordButton } from '../WordButton';
@@ -25,11 +24,9 @@ interface GoalCardProps {
 export const GoalCard = memo(function GoalCard({ goal, onOpen }: GoalCardProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const transitionDuration = useMotionMs();
   const addingOne = useAddingOne();
   const { id, title, unit, deadline, state } = goal;
   const percent = progressPercent(goal);
-  const fill = { width: `${percent}%`, backgroundColor: palette[BAR_TONES[state]] } as const;
 
   return (
     <Panel testID="goal-card">
@@ -57,21 +54,14 @@ export const GoalCard = memo(function GoalCard({ goal, onOpen }: GoalCardProps):
         </Text>
         <Text variant="labelLarge">{`${percent}%`}</Text>
       </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={title}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={[styles.track, { backgroundColor: palette.outlineVariant }]}
-      >
-        {/* The key stops a reused row from sliding from another goal's value. */}
-        <Animated.View
-          key={id}
-          style={[styles.wide, fill, { transitionProperty: 'width', transitionDuration }]}
-        />
-      </View>
+      {/* The key stops a reused row from sliding from another goal's value. */}
+      <ProgressBar
+        key={id}
+        label={title}
+        fraction={percent / 100}
+        color={palette[BAR_TONES[state]]}
+        style={styles.bar}
+      />
       <View style={styles.row}>
         <View style={[styles.wide, styles.tags]}>
           <SmallTag
@@ -94,6 +84,6 @@ const styles = StyleSheet.create({
   title: { flex: 1, paddingVertical: 12 },
   held: { opacity: 0.5 },
   wide: { flex: 1 },
-  track: { height: 8, marginTop: 6, marginBottom: 10, borderRadius: 4, overflow: 'hidden' },
+  bar: { marginTop: 6, marginBottom: 10 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

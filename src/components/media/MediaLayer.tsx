@@ -2,7 +2,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
-import { ProgressBar } from 'react-native-paper';
 import { takeSoundTurn } from '../../device/audio/turn';
 import type { MediaEvents } from '../../document/bridge/media';
 import { useCaptureOpener } from '../../hooks/useCaptureScreens';
@@ -12,6 +11,7 @@ import { addressOfBlock } from '../../services/media/blocks';
 import { useNotebook } from '../../store/notebook';
 import { showFailure } from '../../store/notices';
 import { onDemand } from '../onDemand';
+import { ProgressBar } from '../ProgressBar';
 import type { Screening } from './InlineVideo';
 
 const InlineVideo = onDemand(() => import('./InlineVideo'));
@@ -67,11 +67,7 @@ export function MediaLayer(): ReactNode {
   return (
     <>
       <PlayedVideo />
-      {isAdding && (
-        <View style={[styles.over, styles.topEdge]}>
-          <ProgressBar indeterminate aria-label={t('media.adding')} />
-        </View>
-      )}
+      {isAdding && <ProgressBar label={t('media.adding')} style={[styles.over, styles.topEdge]} />}
     </>
   );
 }

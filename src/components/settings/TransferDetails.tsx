@@ -2,11 +2,12 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import type { Progress } from '../../services/backup/job';
 import type { SavedBackup } from '../../services/backup/pack';
 import type { RestoreOffer } from '../../services/backup/restore';
 import { usePalette } from '../../theme/themes';
+import { ProgressBar } from '../ProgressBar';
 import { StatusStrip } from '../StatusStrip';
 import { Explanation } from './SettingsCard';
 import { contentsLabel, replaceCost } from './wording';
@@ -19,16 +20,7 @@ export function ProgressDetails({ stage, fraction }: Progress): ReactNode {
   return (
     <View style={styles.details}>
       <Explanation heading={label} text={t('backup.keepOpen')} />
-      <View style={styles.bar}>
-        <ProgressBar
-          key={stage}
-          aria-label={label}
-          aria-valuenow={fraction === null ? undefined : Math.round(fraction * 100)}
-          progress={fraction ?? 0}
-          indeterminate={fraction === null}
-          style={styles.bar}
-        />
-      </View>
+      <ProgressBar key={stage} label={label} fraction={fraction} />
     </View>
   );
 }
@@ -84,5 +76,4 @@ export function OfferDetails({ offer, canMerge }: { offer: RestoreOffer; canMerg
 
 const styles = StyleSheet.create({
   details: { gap: 12, paddingBottom: 8 },
-  bar: { height: 8, borderRadius: 4 },
 });
