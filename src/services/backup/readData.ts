@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import type { Instant } from '../../model/entities';
 import { Refusal } from '../../model/refusal';
 import type { Settings } from '../../model/settings';
@@ -5,11 +6,11 @@ import { clipped } from '../../model/text';
 import type { Archive } from './archive';
 import { checked, InvalidData } from './checked';
 import type { Source } from './chunks';
-import { LIST_NAMES, SETTINGS_SCHEMA, type BackupEntities, type ListName } from './entities';
+import { ENTITY_SCHEMAS, LIST_NAMES, SETTINGS_SCHEMA, type BackupEntities, type ListName } from './entities';
 import { EntityChecker } from './entityChecker';
 import type { Job } from './job';
 import { DATA_FILE, MANIFEST_FILE, manifestOf, type Manifest } from './manifest';
-import { readJson, type JsonValue } from './readJson';
+import { readJson } from './readJson';
 import { pourEntry, type ZipEntry } from './zip/pourEntry';
 
 const DETAIL_CHARACTERS = 200;
@@ -23,7 +24,8 @@ export interface DataSummary extends Contents {
   createdAt: Instant;
 }
 
-type TakeEntities = (name: ListName, entities: BackupEntities[ListName][]) => Promise<void>;
+type Entity = BackupEntities[ListName];
+type TakeEntities = (name: ListName, entities: Entity[]) => Promise<void>;
 
 /** Runs `read` on an entry's content, and turns a complaint about it into a refusal that names the file. */
 async function reading<Result>(
@@ -45,24 +47,27 @@ async function reading<Result>(
 }
 
 async function readManifest(source: Source): Promise<Manifest> {
-  const roots: JsonValue[] = [];
-  await readJson(source, '$', async (values) => roots.push(...values));
-  return manifestOf(roots[0]?.value);
+  let root: unknown;
+  await readJson(source, '$', (value) => (root = value));
+  return manifestOf(root);
 }
 
 async function readEntities(source: Source, take?: TakeEntities): Promise<Contents> {
   const checker = new EntityChecker();
   const settings = new Map<unknown, unknown>();
-  await readJson(source, '$.*.*', async (values) => {
-    const under = (name: string): JsonValue[] => values.filter(({ path }) => path[0] === name);
-    for (const { path, value } of under('settings')) settings.set(path[1], value);
-    for (const name of LIST_NAMES) {
-      const entities = under(name).map(({ path, value }) => {
-        if (typeof path[1] !== 'number') throw new InvalidData(`${name}: Expected a list`);
-        return checker.read(name, value);
-      });
-      await take?.(name, entities);
-    }
+  const untaken = mapValues(ENTITY_SCHEMAS, (): Entity[] => []);
+  const takingBetweenChunks: Source = (sink) =>
+    source(async (chunk) => {
+      await sink(chunk);
+      for (const name of LIST_NAMES) await take?.(name, untaken[name].splice(0));
+    });
+  await readJson(takingBetweenChunks, '$.*.*', (value, key, parentKey) => {
+    if (parentKey === 'settings') settings.set(key, value);
+    const name = LIST_NAMES.find((list) => list === parentKey);
+    if (!name) return;
+    if (typeof key !== 'number') throw new InvalidData(`${name}: Expected a list`);
+    const entity = checker.read(name, value);
+    if (take) untaken[name].push(entity);
   });
   return {
     counts: checker.finish(),

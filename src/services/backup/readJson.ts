@@ -4,11 +4,7 @@ import { InvalidData } from './checked';
 import type { Source } from './chunks';
 import { checkItemSize } from './limits';
 
-export interface JsonValue {
-  /** The keys that lead to it from the top. */
-  path: (string | number | undefined)[];
-  value: unknown;
-}
+type Key = string | number | undefined;
 
 /** With a buffer the parser decodes a string once, and not piece by piece. */
 const STRING_BUFFER_BYTES = 4_000_000;
@@ -33,6 +29,7 @@ function parsing(step: () => void): void {
   try {
     step();
   } catch (failure) {
+    if (failure instanceof InvalidData) throw failure;
     const { name, message } = failure as Error;
     throw new InvalidData(
       name === 'TypeError' ? 'Expected text saved as UTF-8' : `Expected JSON. ${message}`,
@@ -40,11 +37,11 @@ function parsing(step: () => void): void {
   }
 }
 
-/** Streams JSON, and visits the values that `selector` matches, a chunk's worth at a time. */
+/** Streams JSON, and visits each value that `selector` matches as soon as it is whole. */
 export async function readJson(
   source: Source,
   selector: string,
-  visit: (values: JsonValue[]) => Promise<unknown>,
+  visit: (value: unknown, key: Key, parentKey: Key) => void,
 ): Promise<void> {
   const parser = new JSONParser({
     paths: [selector],
@@ -53,17 +50,16 @@ export async function readJson(
   });
   // The parser's own decoder drops a U+FEFF that begins a string, and no option changes that.
   parser['tokenizer'].bufferedString.decoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
-  const values: JsonValue[] = [];
+  let unfinishedBytes = 0;
   parser.onValue = ({ value, key, stack }) => {
-    values.push({ value, path: [...stack.slice(1).map((level) => level.key), key] });
+    unfinishedBytes = 0;
+    visit(value, key, stack.at(-1)?.key);
   };
   const transcode = transcoder();
-  let unfinishedBytes = 0;
   await source(async (chunk) => {
+    unfinishedBytes += chunk.length;
     parsing(() => parser.write(transcode(chunk)));
-    unfinishedBytes = values.length > 0 ? 0 : unfinishedBytes + chunk.length;
     checkItemSize(unfinishedBytes);
-    await visit(values.splice(0));
   });
   if (!parser.isEnded) throw new InvalidData('Expected JSON. The text ends too early');
 }
