@@ -6,6 +6,7 @@ import { readSettings, writeLastBackup } from '../../db/settingsTable';
 import type { SaveBackup } from '../../device/backupPlace/contract';
 import { cache, documents } from '../../device/files';
 import type { Instant } from '../../model/entities';
+import { Refusal } from '../../model/refusal';
 import type { Settings } from '../../model/settings';
 import { openArchive } from './archive';
 import { fillFile, pourFile, withReader, type Sink } from './chunks';
@@ -113,6 +114,15 @@ function verify(path: string, job: Job): Promise<void> {
   });
 }
 
+/** A restore's refusals advise another copy of the file, which is no help to someone who is making the first. */
+function asBackupFailure(failure: unknown): never {
+  if (!(failure instanceof Refusal) || failure.reason === 'backupTooLarge') throw failure;
+  throw new Refusal(
+    failure.reason === 'backupInvalid' ? 'backupOddItem' : 'backupMiswritten',
+    failure.values,
+  );
+}
+
 /** Resolves only once the backup has been written, checked and saved. */
 export async function backUp(db: Database, request: BackupRequest): Promise<SavedBackup> {
   const { save, job, now, withoutVideos = false } = request;
@@ -121,7 +131,7 @@ export async function backUp(db: Database, request: BackupRequest): Promise<Save
   try {
     return await inWorkspace(db, async () => {
       const packed = await pack(db, path, request);
-      await verify(path, job);
+      await verify(path, job).catch(asBackupFailure);
       job.finish('saving');
       const address = await cache.address(path);
       await save(address, name);
