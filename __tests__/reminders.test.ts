@@ -265,6 +265,12 @@ it.each(['11:59', '12:00'])('refuses %s at noon, and keeps the reminder that was
   expect(await readReminder(db, NOTE)).toMatchObject({ anchor: '2027-01-10T21:00' });
 });
 
+it('refuses a time whose year a backup could not write', async () => {
+  setTimeZone('America/New_York');
+  const choice = { day: '9999-12-31', time: '23:00', repeat: 'none' } as const;
+  await expect(writeReminder(db, { id: 'new', owner: NOTE, choice }, now)).rejects.toThrow('reminderTooFar');
+});
+
 it('stays on the 31st when its time is changed in February', async () => {
   await writeRemindedNote(db, 'Pills', '2027-01-31T09:00', 'monthly');
   await waitUntil('2027-02-10T12:00');

@@ -69,6 +69,8 @@ export function timingOf({ day, time, repeat }: TimingChoice, now: Instant, befo
   const anchor = `${day}T${time}`;
   const fireAt = nthOccurrence({ anchor, repeat }, 0);
   if (!(fireAt > now)) throw new Refusal('reminderInPast');
+  // A backup writes years with four digits.
+  if (new Date(fireAt).getUTCFullYear() > 9999) throw new Refusal('reminderTooFar');
   if (repeat === 'monthly' && before?.repeat === 'monthly') {
     // The 31st shows as the 28th in February, and saving it then must not make it the 28th for good.
     const onSameDay = { fireAt, anchor: `${before.anchor.slice(0, 10)}T${time}`, repeat };

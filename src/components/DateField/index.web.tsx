@@ -33,7 +33,9 @@ export function DateField({
         required={!isOptional}
         max={mode === 'date' ? '9999-12-31' : undefined}
         defaultValue={initialValue}
-        onChange={({ target }) => onChange(target.value || undefined)}
+        onChange={({ target }) =>
+          onChange((target.validity.rangeOverflow ? target.max : target.value) || undefined)
+        }
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={{ ...INPUT_STYLE, color: colors.onSurface, colorScheme: dark ? 'dark' : 'light' }}
