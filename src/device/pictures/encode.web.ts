@@ -1,4 +1,5 @@
 import type { Size } from '../../model/media';
+import { Refusal } from '../../model/refusal';
 import { JPEG_QUALITY, type EncodedType } from './contract';
 
 /** Draws a picture or a video's frame at that size, and returns it as a URI. */
@@ -10,6 +11,6 @@ export async function encodeFrame(source: CanvasImageSource, size: Size, type: E
   context.drawImage(source, 0, 0, width, height);
   // Chromium makes a blob only in idle time, of which a progress bar leaves a slow device none for seconds.
   const uri = canvas.toDataURL(type, JPEG_QUALITY);
-  if (!uri.startsWith(`data:${type}`)) throw new Error('The picture is too large for this browser');
+  if (!uri.startsWith(`data:${type}`)) throw new Refusal('pictureTooLarge');
   return uri;
 }
