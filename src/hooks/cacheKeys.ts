@@ -22,5 +22,6 @@ export const cacheKeys = {
   search: ['search'],
   matches: (request: SearchRequest): QueryKey => ['search', 'matches', request],
   matchCount: (request: SearchRequest): QueryKey => ['search', 'count', request],
+  trashedMatches: (request: SearchRequest): QueryKey => ['search', 'trashed', request],
   missedMatches: (request: SearchRequest): QueryKey => ['search', 'missed', request],
 };

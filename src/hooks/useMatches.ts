@@ -1,6 +1,7 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
-import { countMatches } from '../db/search/countMatches';
+import type { Sql } from '../db/driver/contract';
+import { countMatches, trashedMatchIds } from '../db/search/countMatches';
 import { findNotes, type SearchCursor } from '../db/search/findNotes';
 import { hasSearchWords } from '../search/query';
 import type { SearchHit, SearchRequest } from '../search/request';
@@ -49,20 +50,19 @@ export function useMatches(request: SearchRequest): Matches {
   };
 }
 
-export function useMatchCount(request: SearchRequest): number | undefined {
+function useAnswer<Answer>(queryKey: QueryKey, question: (sql: Sql) => Promise<Answer>): Answer | undefined {
   const { finder } = useNotebook();
-  return useQuery({
-    ...LATEST_ONLY,
-    queryKey: cacheKeys.matchCount(request),
-    queryFn: ({ signal }) => finder.ask((sql) => countMatches(sql, request), signal),
-  }).data;
+  return useQuery({ ...LATEST_ONLY, queryKey, queryFn: ({ signal }) => finder.ask(question, signal) }).data;
+}
+
+export function useMatchCount(request: SearchRequest): number | undefined {
+  return useAnswer(cacheKeys.matchCount(request), (sql) => countMatches(sql, request));
+}
+
+export function useTrashedMatchCount(request: SearchRequest): number | undefined {
+  return useAnswer(cacheKeys.trashedMatches(request), (sql) => trashedMatchIds(sql, request))?.length;
 }
 
 export function useMissedMatches(request: SearchRequest): MissedMatches | undefined {
-  const { finder } = useNotebook();
-  return useQuery({
-    ...LATEST_ONLY,
-    queryKey: cacheKeys.missedMatches(request),
-    queryFn: ({ signal }) => finder.ask((sql) => findMissedMatches(sql, request), signal),
-  }).data;
+  return useAnswer(cacheKeys.missedMatches(request), (sql) => findMissedMatches(sql, request));
 }

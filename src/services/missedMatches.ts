@@ -1,6 +1,6 @@
 import { omit } from 'es-toolkit/object';
 import type { Sql } from '../db/driver/contract';
-import { countMatches, trashedMatchIds } from '../db/search/countMatches';
+import { countMatches } from '../db/search/countMatches';
 import type { SearchFilters, SearchRequest } from '../search/request';
 
 const FILTER_FIELDS = {
@@ -12,13 +12,11 @@ const FILTER_FIELDS = {
 
 export type FilterName = keyof typeof FILTER_FIELDS;
 
-/** Where the matches of a search without results are. */
+/** The matches that a search without results would have without its filters. */
 export interface MissedMatches {
-  /** How many the filters hide. */
   filteredOut: number;
   /** The one filter that hides them, or null when it takes several. */
   culprit: FilterName | null;
-  inTrash: number;
 }
 
 export function activeFilters(filters: SearchFilters): FilterName[] {
@@ -33,10 +31,9 @@ export function withoutFilter(filters: SearchFilters, name: FilterName): SearchF
 export async function findMissedMatches(sql: Sql, request: SearchRequest): Promise<MissedMatches> {
   const { text } = request;
   const filters = activeFilters(request);
-  const inTrash = (await trashedMatchIds(sql, request)).length;
   for (const culprit of filters) {
     const filteredOut = await countMatches(sql, { ...withoutFilter(request, culprit), text });
-    if (filteredOut > 0) return { filteredOut, culprit, inTrash };
+    if (filteredOut > 0) return { filteredOut, culprit };
   }
-  return { filteredOut: filters.length > 1 ? await countMatches(sql, { text }) : 0, culprit: null, inTrash };
+  return { filteredOut: filters.length > 1 ? await countMatches(sql, { text }) : 0, culprit: null };
 }

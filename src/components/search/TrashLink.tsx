@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useMissedMatches } from '../../hooks/useMatches';
+import { useTrashedMatchCount } from '../../hooks/useMatches';
 import type { SearchRequest } from '../../search/request';
 import { WordButton } from '../WordButton';
 
@@ -13,7 +13,7 @@ export interface TrashLinkProps {
 /** Leads to the notes in Trash that a search matches, if there are any. */
 export function TrashLink({ request, onShowTrash }: TrashLinkProps): ReactNode {
   const { t } = useTranslation();
-  const count = useMissedMatches(request)?.inTrash;
+  const count = useTrashedMatchCount(request);
   if (!count) return null;
   return (
     <WordButton
