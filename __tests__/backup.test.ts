@@ -226,7 +226,7 @@ describe('leaves no file and no date behind', () => {
     [
       'a restore would refuse its data',
       (db) => db.run("UPDATE folders SET color = 'blue'"),
-      /folders\[0]\.color/,
+      /cannot be backed up\. folders\[0]\.color/,
     ],
   ])('when %s', async (_name, arrange, cause) => {
     const db = await fillNotebook(await newPhone());
