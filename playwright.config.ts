@@ -4,7 +4,7 @@ import { launchOptions, PHONE_SIZED } from './scripts/lib/chromium';
 export default defineConfig({
   testDir: 'e2e/tests',
   fullyParallel: true,
-  workers: 2,
+  workers: 3,
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },
