@@ -25,16 +25,8 @@ function transcoder(): (chunk: Uint8Array) => Uint8Array | string {
   };
 }
 
-function parsing(step: () => void): void {
-  try {
-    step();
-  } catch (failure) {
-    if (failure instanceof InvalidData) throw failure;
-    const { name, message } = failure as Error;
-    throw new InvalidData(
-      name === 'TypeError' ? 'Expected text saved as UTF-8' : `Expected JSON. ${message}`,
-    );
-  }
+function complaintAbout({ name, message }: Error): InvalidData {
+  return new InvalidData(name === 'TypeError' ? 'Expected text saved as UTF-8' : `Expected JSON. ${message}`);
 }
 
 /** Streams JSON, and visits each value that `selector` matches as soon as it is whole. */
@@ -51,14 +43,21 @@ export async function readJson(
   // The parser's own decoder drops a U+FEFF that begins a string, and no option changes that.
   parser['tokenizer'].bufferedString.decoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
   let unfinishedBytes = 0;
+  let isVisiting = false;
   parser.onValue = ({ value, key, stack }) => {
     unfinishedBytes = 0;
+    isVisiting = true;
     visit(value, key, stack.at(-1)?.key);
+    isVisiting = false;
   };
   const transcode = transcoder();
   await source(async (chunk) => {
     unfinishedBytes += chunk.length;
-    parsing(() => parser.write(transcode(chunk)));
+    try {
+      parser.write(transcode(chunk));
+    } catch (failure) {
+      throw isVisiting ? failure : complaintAbout(failure as Error);
+    }
     checkItemSize(unfinishedBytes);
   });
   if (!parser.isEnded) throw new InvalidData('Expected JSON. The text ends too early');
