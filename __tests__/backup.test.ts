@@ -239,14 +239,16 @@ describe('leaves no file and no date behind', () => {
     ['manifest.json', 'version'],
     ['data.json', 'bodyJson'],
     ['media/clip.mp4', 'frames of the clip'],
-  ])('when the disk changes a bit of %s', async (_entry, content) => {
+  ])('when the disk changes a bit of %s', async (entry, content) => {
     const db = await fillNotebook(await newPhone());
     const job = jobThat('checking', () => {
       const path = join(phoneDisk.folder('cache'), filesUnder('cache')[0]);
       const flipped = content[0].toUpperCase() + content.slice(1);
       writeFileSync(path, readFileSync(path, 'latin1').replace(content, flipped), 'latin1');
     });
-    expect(await saveBackup(db, { job }).catch(explainFailure)).toContain('did not read back');
+    const failure = await saveBackup(db, { job }).catch((refusal) => refusal);
+    expect(explainFailure(failure)).toContain('did not read back');
+    expect(failure.values).toEqual({ name: entry });
     await expectNoBackup(db);
   });
 
