@@ -32,5 +32,6 @@ export async function printToPdf(page: Page, html: string) {
     pieces,
     text: pieces.map(({ str }) => str).join(''),
     images: images.flat(),
+    pageCount: pdf.numPages,
   };
 }

@@ -162,8 +162,12 @@ test('a long screenshot is wide and sharp enough to read, in the note and in its
   const { width, height } = await media.body.getByRole('img').boundingBox();
   expect(width).toBeGreaterThan(340);
   expect(height / width).toBeCloseTo(9000 / 1080, 1);
-  const { images } = await printToPdf(page, await htmlPrintedBy(page, () => media.more('Export PDF')));
+  const { images, pageCount } = await printToPdf(
+    page,
+    await htmlPrintedBy(page, () => media.more('Export PDF')),
+  );
   expect(images).toHaveLength(3);
+  expect(pageCount).toBe(3);
 });
 
 test('a picture that the browser cannot shrink is refused, and never stored as an empty file', async ({

@@ -45,7 +45,7 @@ hr { margin: 12pt 0; border: 0; border-top: 1px solid #d1d5db; }
 img, aside { break-inside: avoid; }
 img { display: block; max-width: 100%; max-height: 8in; margin: 6pt 0; }
 .small { max-width: 3in; max-height: 2in; }
-.tall { max-width: 3in; max-height: none; break-inside: auto; }
+.tall { max-width: 3in; max-height: none; margin-top: 0; break-before: avoid; break-inside: auto; }
 `;
 
 function figureHtml({ label, picture, shape }: Figure): string {
