@@ -9,7 +9,7 @@ export async function encodeFrame(source: CanvasImageSource, size: Size, type: E
   const context = canvas.getContext('2d') as CanvasRenderingContext2D;
   context.imageSmoothingQuality = 'high';
   context.drawImage(source, 0, 0, width, height);
-  // Chromium makes a blob only in idle time, of which a progress bar leaves a slow device none for seconds.
+  // Chromium makes a blob only in idle time, which a busy page may not have for seconds.
   const uri = canvas.toDataURL(type, JPEG_QUALITY);
   if (!uri.startsWith(`data:${type}`)) throw new Refusal('pictureTooLarge');
   return uri;
