@@ -1,7 +1,7 @@
 import { buildForBrowser } from './lib/browserBuild';
 import { installChromiumIfMissing } from './lib/chromium';
 import { generateAssets } from './lib/generated';
-import { checkPermissions } from './lib/permissions';
+import { checkManifests } from './lib/manifests';
 import { checkPhoneBundles } from './lib/phoneBundles';
 import { installUnzipIfMissing } from './lib/programs';
 import { runCommand } from './lib/shell';
@@ -13,7 +13,7 @@ const STEPS: Record<string, () => void> = {
   structure: () => runCommand('npm run -s structure'),
   jest: () => runCommand('npx jest'),
   bundles: checkPhoneBundles,
-  permissions: checkPermissions,
+  manifests: checkManifests,
   browser: () => {
     installChromiumIfMissing();
     buildForBrowser();

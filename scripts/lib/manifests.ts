@@ -18,8 +18,8 @@ const IOS_PERMISSIONS = ['Camera', 'Microphone', 'PhotoLibrary', 'SpeechRecognit
 
 type ManifestElement = { $: Record<string, string> };
 
-/** Checks that the generated Android manifest and Info.plist ask for what the app uses, and no more. */
-export function checkPermissions(): void {
+/** Checks that the generated Android manifest and Info.plist declare what the app needs, and no more. */
+export function checkManifests(): void {
   const { android, ios } = JSON.parse(outputOf('npx expo config --type introspect --json'))._internal
     .modResults;
   const { manifest } = android.manifest;
@@ -35,10 +35,20 @@ export function checkPermissions(): void {
     'android:allowBackup',
     'A library allows backup, so the manifests cannot be merged unless the app overrules it',
   );
+  const strings: (ManifestElement & { _: string })[] = android.strings.resources.string;
+  assert.equal(
+    strings.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL')?._,
+    'false',
+    'The screens are in English, so an Arabic or Hebrew phone must not mirror them',
+  );
 
   const explained = Object.keys(ios.infoPlist).flatMap(
     (key) => /^NS(\w+)UsageDescription$/.exec(key)?.[1] ?? [],
   );
   assert.deepEqual(explained.sort(), IOS_PERMISSIONS);
   assert.equal(ios.entitlements['aps-environment'], undefined, 'The app takes no push notifications');
+  assert.ok(
+    ios.infoPlist.UIApplicationSceneManifest,
+    'Built with Xcode 27, an app without scenes does not launch',
+  );
 }
