@@ -4,7 +4,7 @@ import { act, fireEvent, render, screen, waitFor, within } from '@testing-librar
 import { audioSession } from 'expo-audio';
 import { camera } from 'expo-camera';
 import { videoPlayers } from 'expo-video';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { webView } from 'react-native-webview';
 import { App } from '../../App';
 import { listNotes } from '../../src/db/noteReads';
@@ -69,6 +69,19 @@ describe('a voice memo', () => {
       { kind: 'audio', mimeType: 'audio/mp4', localUri: storedFiles()[0] },
     ]);
     expect([...phoneMedia.asked]).toEqual(['microphone']);
+  });
+
+  it("goes in at the cursor on Android, where the page must answer from under the recorder's screen", async () => {
+    const android = jest.replaceProperty(Platform, 'OS', 'android');
+    await addFromHome('New note');
+    const editor = await loadedEditor();
+    editor.chain().insertContent('<p>before</p><p>after</p>').setTextSelection(7).run();
+    for (const label of ['Insert', 'Audio recording']) await tap(label);
+    await screen.findByText('Recording');
+    await tap('Stop');
+    await until(() => inPage('[aria-label="Play"]')[0]);
+    expect(inPage('.ProseMirror')[0].textContent).toMatch(/^before.+after$/);
+    android.restore();
   });
 
   it('acceptance check 4: microphone denied', async () => {

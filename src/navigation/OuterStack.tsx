@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, useMemo, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { onDemand } from '../components/onDemand';
 import { loadCanvasEngine } from '../device/canvasEngine';
@@ -23,12 +24,15 @@ export function OuterStack(): ReactNode {
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.background } }),
     [dark, colors],
   );
-  // These are cards, since a native modal would cover the app's dialogs and toasts.
+  // On iOS a modal would cover the app's dialogs and toasts. On Android a card would take the editor's WebView off the
+  // window, where it cannot answer.
+  const presentation = Platform.OS === 'android' ? 'transparentModal' : 'card';
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Navigator screenOptions={{ headerShown: false, animation, gestureEnabled: false }}>
         <Screen name="Workspace" component={Workspace} />
         <Group
+          screenOptions={{ presentation, contentStyle: { backgroundColor: colors.background } }}
           screenLayout={({ navigation, children }) => (
             <CoveringFrame onBack={navigation.goBack}>{children}</CoveringFrame>
           )}
