@@ -85,6 +85,7 @@ class AudioPlayer extends EventEmitter {
   currentTime = 0;
   duration = 0;
   playbackRate = 1;
+  keepsSessionActive = false;
 
   /** Also how a test lets time pass, or has the system pause the sound. */
   report(change: object) {
@@ -92,19 +93,27 @@ class AudioPlayer extends EventEmitter {
     this.emit('playbackStatusUpdate', { isLoaded, playing, currentTime, ...change });
   }
 
-  async seekTo(currentTime: number) {
-    if (this.isLoaded) this.report({ currentTime });
+  /** iOS may land anywhere within the tolerance. */
+  async seekTo(seconds: number, toleranceMsBefore = Infinity) {
+    if (this.isLoaded) this.report({ currentTime: Math.max(0, seconds - toleranceMsBefore / 1000) });
+  }
+
+  /** A moment later iOS ends the audio session, and with it whatever else has started meanwhile. */
+  pause() {
+    this.report({ playing: false });
+    if (this.keepsSessionActive) return;
+    setTimeout(() => audioSession.recorder?.isRecording && audioSession.recorder.pause(), 100).unref();
   }
 
   play = () => this.report({ playing: true });
-  pause = () => this.report({ playing: false });
   setPlaybackRate = (rate: number) => (this.playbackRate = rate);
   remove = () => undefined;
   release = () => audioSession.players.delete(this);
 }
 
-export function createAudioPlayer(uri: string) {
+export function createAudioPlayer(uri: string, { keepAudioSessionActive = false }) {
   const player = new AudioPlayer();
+  player.keepsSessionActive = keepAudioSessionActive;
   audioSession.players.add(player);
   Promise.resolve(uri)
     .then(contentAt)

@@ -1,14 +1,14 @@
 import { AudioModule, audioSession } from 'expo-audio';
 import { Platform } from 'react-native';
-import { mayUseMicrophone, MemoRecording } from '../../src/device/audio';
+import { closePlayer, mayUseMicrophone, MemoRecording, openPlayer } from '../../src/device/audio';
 import { phoneDisk } from '../support/phoneDisk';
-import { contentAt, phoneMedia, resetPhoneMedia } from '../support/phoneMedia';
+import { contentAt, fakeFile, phoneMedia, resetPhoneMedia } from '../support/phoneMedia';
 
 const MINUTE = 60_000;
 
 async function startRecording() {
   await mayUseMicrophone();
-  const recorder = new AudioModule.AudioRecorder();
+  const recorder = (audioSession.recorder = new AudioModule.AudioRecorder());
   const memo = new MemoRecording(recorder);
   const result = memo.run();
   await jest.advanceTimersByTimeAsync(0);
@@ -41,6 +41,13 @@ it('leaves pauses out of the length, records outside the cache, and gives the au
   memo.stop();
   expect(await result).toMatchObject({ durationMs: 5000, uri: expect.stringContaining('/document/') });
   expect(audioSession.mode.allowsRecording).toBe(false);
+});
+
+it('is not cut off by the player that was closed just before it', async () => {
+  closePlayer(await openPlayer(fakeFile({ format: 'm4a', seconds: 20 })));
+  const { phase } = await startRecording();
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(phase()).toBe('recording');
 });
 
 it('stops at 60 minutes on iOS', async () => {

@@ -24,7 +24,8 @@ export function closePlayer(player: AudioPlayer): void {
 
 /** A player that is ready to seek and play. It streams the file. */
 export async function openPlayer(uri: string): Promise<AudioPlayer> {
-  const player = createAudioPlayer(uri, { updateInterval: REPORT_EVERY_MS });
+  // Otherwise iOS ends the audio session 100 ms after a pause, under whatever has taken the turn by then.
+  const player = createAudioPlayer(uri, { updateInterval: REPORT_EVERY_MS, keepAudioSessionActive: true });
   try {
     await withTimeout(() => loaded(player), LOAD_PATIENCE_MS);
     return player;

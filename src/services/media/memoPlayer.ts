@@ -63,7 +63,8 @@ export class MemoPlayer {
     const { player } = playing;
     if (!player) return;
     playing.hasSounded = false;
-    await player.seekTo(playing.fromMs / 1000);
+    // Without the two tolerances, iOS is free to land elsewhere.
+    await player.seekTo(playing.fromMs / 1000, 0, 0);
     if (this.playing !== playing) return;
     this.setRate(playing.rate);
     player.play();
