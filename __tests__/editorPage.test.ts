@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { attachmentBlock, docOf, paragraphOf } from '../src/document/nodes';
+import { EDITOR_PAGE } from '../src/generated/editorPage';
 import { PAGE_PATIENCE_MS } from '../src/services/editor/pageLink';
 import { settled, startEditing } from './support/editing';
 import { writeTextNote } from './support/textNote';
@@ -19,6 +20,10 @@ beforeEach(async () => {
   await writeTextNote(app.db, 'B', 'beta');
 });
 afterEach(() => app.kill());
+
+it('keeps a phone from zooming into the page, which cannot be panned', () => {
+  expect(/name="viewport" content="(.*?)"/.exec(EDITOR_PAGE)[1]).toContain('maximum-scale=1');
+});
 
 describe('before the page is ready', () => {
   it('a note that is opened and left stays as it was', async () => {

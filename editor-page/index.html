@@ -7,7 +7,8 @@
       content="default-src 'none'; script-src 'unsafe-inline'; style-src 'unsafe-inline'; img-src data:; font-src data:; base-uri 'none'; form-action 'none'"
     />
     <meta http-equiv="x-dns-prefetch-control" content="off" />
-    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <!-- iOS would zoom in on text under 16 px, with no way to pan. The system's text size enlarges the page. -->
+    <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1" />
     <title>Note</title>
     <!-- styles -->
   </head>
