@@ -7,7 +7,7 @@ import '../src/i18n';
 import { clockLabel } from '../src/i18n/dates';
 
 jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'en-US' }],
+  getLocales: jest.fn(() => [{ languageTag: 'en-US' }]),
   getCalendars: jest.fn(() => [{ uses24hourClock: true }]),
 }));
 
@@ -27,6 +27,16 @@ it("opens Android's dialog once, however often the form renders, and takes its a
   expect(onChange.mock.calls).toEqual([['21:30']]);
   expect(screen.getByText('21:30')).toBeOnTheScreen();
 });
+
+it.each(['fa-IR', 'th-TH', 'ar-SA-u-ca-islamic'])(
+  'names the months of the grid, in its digits, on a phone set to %s',
+  (languageTag) => {
+    jest.isolateModules(() => {
+      jest.requireMock('expo-localization').getLocales.mockReturnValueOnce([{ languageTag }]);
+      expect(jest.requireActual('../src/i18n/dates').monthLabel('2027-03-04')).toContain('2027');
+    });
+  },
+);
 
 it.each([
   [true, /^0?0:05$/],

@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit/function';
-import { getLocales } from 'expo-localization';
+import { displayLocale } from './locale';
 
-const format = once(() => new Intl.NumberFormat(getLocales()[0].languageTag, { maximumFractionDigits: 6 }));
+const format = once(() => new Intl.NumberFormat(displayLocale(), { maximumFractionDigits: 6 }));
 
 /** "1,250.5", or wherever that is the custom "1.250,5". */
 export function amountLabel(amount: number): string {

@@ -1,6 +1,7 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import { dayStart } from '../model/days';
 import type { Day, Instant } from '../model/entities';
+import { displayLocale } from './locale';
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 
@@ -10,8 +11,7 @@ function formatLocal(instant: Instant, options: Intl.DateTimeFormatOptions): str
   const year = options.month && local.getFullYear() !== new Date().getFullYear() ? 'numeric' : undefined;
   const key = JSON.stringify([options, year]);
   const format =
-    formats.get(key) ??
-    new Intl.DateTimeFormat(getLocales()[0].languageTag, { year, ...options, timeZone: 'UTC' });
+    formats.get(key) ?? new Intl.DateTimeFormat(displayLocale(), { year, ...options, timeZone: 'UTC' });
   formats.set(key, format);
   return format.format(instant - local.getTimezoneOffset() * 60_000);
 }
