@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AppState, BackHandler } from 'react-native';
+import { Appearance, AppState, BackHandler } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { App } from '../App';
@@ -96,4 +96,13 @@ describe('a database that will not open', () => {
     await tap('Retry');
     expect(await screen.findByText('Lab')).toBeVisible();
   });
+});
+
+it("gives the chosen theme to the phone's own pickers and keyboard", async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await launchApp();
+  for (const label of ['Menu', 'Settings', 'Dark']) await tap(label);
+  await waitFor(() => expect(setColorScheme).toHaveBeenLastCalledWith('dark'));
+  await tap('System');
+  await waitFor(() => expect(setColorScheme).toHaveBeenLastCalledWith('unspecified'));
 });

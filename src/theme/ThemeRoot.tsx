@@ -4,6 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider, type ProviderProps } from 'react-native-paper';
+import { themeSystemParts } from '../device/systemTheme';
 import type { Settings } from '../model/settings';
 import { DARK_THEME, LIGHT_THEME } from './themes';
 
@@ -24,6 +25,7 @@ interface ThemeRootProps {
 export function ThemeRoot({ choice, children }: ThemeRootProps): ReactNode {
   const system = useColorScheme();
   const theme = (choice === 'system' ? system : choice) === 'dark' ? DARK_THEME : LIGHT_THEME;
+  useEffect(() => themeSystemParts(choice), [choice]);
   useEffect(() => void setBackgroundColorAsync(theme.colors.background), [theme]);
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>

@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { clockLabel, dayLabel } from '../../i18n/dates';
 import { FieldFrame } from '../FormField';
 import { RoundButton } from '../RoundButton';
@@ -24,7 +24,6 @@ export function DateField({
   onChange,
 }: DateFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { dark } = useTheme();
   const [value, setValue] = useState(initialValue);
   const [showsWheel, setShowsWheel] = useState(false);
   const [now] = useState(() => new Date());
@@ -68,14 +67,7 @@ export function DateField({
           />
         )}
       </FieldFrame>
-      {showsWheel && (
-        <DateTimePicker
-          {...picker}
-          testID="date-picker"
-          display="spinner"
-          themeVariant={dark ? 'dark' : 'light'}
-        />
-      )}
+      {showsWheel && <DateTimePicker {...picker} testID="date-picker" display="spinner" />}
     </>
   );
 }

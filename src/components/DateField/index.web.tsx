@@ -23,7 +23,7 @@ export function DateField({
   isOptional,
   onChange,
 }: DateFieldProps): ReactNode {
-  const { dark, colors } = useTheme();
+  const { colors } = useTheme();
   const [isFocused, setFocused] = useState(false);
   return (
     <FieldFrame label={label} error={error} isFocused={isFocused}>
@@ -38,7 +38,7 @@ export function DateField({
         }
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={{ ...INPUT_STYLE, color: colors.onSurface, colorScheme: dark ? 'dark' : 'light' }}
+        style={{ ...INPUT_STYLE, color: colors.onSurface }}
       />
     </FieldFrame>
   );
