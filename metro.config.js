@@ -5,6 +5,8 @@ const config = getDefaultConfig(__dirname);
 
 // The default cache is shared between checkouts and can serve another one's code.
 config.cacheStores = ({ FileStore }) => [new FileStore({ root: path.join(__dirname, '.cache/metro') })];
+// The browser build has the app's version compiled in.
+config.cacheVersion = require('./app.json').expo.version;
 
 config.resolver.resolveRequest = (context, name, platform) => {
   // tentap's stock page is 540 KB that the app never shows.

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { writeTextNote } from '../../__tests__/support/textNote';
+import { version } from '../../package.json';
 import { writeFolder } from '../../src/db/folderTable';
 import { trashNote } from '../../src/db/noteFiling';
 import { test as base, expect } from '../fixtures/media';
@@ -111,7 +112,7 @@ test('the default folder takes new notes, and a shorter retention asks first', a
   });
   await home.launch();
   await home.goTo('Settings');
-  await expect(page.getByText(/^All One Note \d+\.\d+\.\d+$/)).toBeAttached();
+  await expect(page.getByText(`All One Note ${version}`, { exact: true })).toBeAttached();
   await settings.row('Default folder').click();
   await settings.choose('Inbox', 'radio');
   await expect(settings.row('Default folder')).toContainText('Inbox');
