@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Platform, View } from 'react-native';
+import { AboveKeyboard } from '../components/AboveKeyboard';
 import { outOfReach } from '../components/access';
 import { EdgeSwipe } from '../components/editor/EdgeSwipe';
 import { EditorHeader } from '../components/editor/EditorHeader';
@@ -38,7 +38,7 @@ export const Editor = memo(function Editor(): ReactNode {
   useEditorGuards();
   return (
     <ScreenFrame ground="surface">
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+      <AboveKeyboard>
         <Controls>
           <EditorHeader />
           <SaveStatus />
@@ -53,10 +53,8 @@ export const Editor = memo(function Editor(): ReactNode {
           <VoiceToolBar />
           <FormatBar />
         </Controls>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       <SystemBack />
     </ScreenFrame>
   );
 });
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { AboveKeyboard } from '../components/AboveKeyboard';
 import { ButtonRow } from '../components/ButtonRow';
 import { EmptyNotice } from '../components/EmptyNotice';
 import { ScreenFrame, TitleBar } from '../components/ScreenFrame';
@@ -44,7 +44,7 @@ export default function Scan({ route: { params } }: OuterScreen<'Scan'>): ReactN
   if (isChoosingNote) return <NoteChooser onChoose={insert} onBack={goBack} />;
   return (
     <ScreenFrame ground="surface">
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+      <AboveKeyboard>
         <TitleBar title={t('scan.title')} onBack={goBack} />
         {CAN_SCAN ? (
           <ScanForm {...progress} />
@@ -62,12 +62,11 @@ export default function Scan({ route: { params } }: OuterScreen<'Scan'>): ReactN
             />
           </ButtonRow>
         )}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   buttons: { paddingHorizontal: 16, paddingVertical: 12 },
 });

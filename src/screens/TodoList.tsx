@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { AboveKeyboard } from '../components/AboveKeyboard';
 import { EmptyNotice } from '../components/EmptyNotice';
 import { MenuSheet } from '../components/MenuSheet';
 import { NameSheet } from '../components/NameSheet';
@@ -50,7 +50,7 @@ export default function TodoList({ navigation, route }: InnerScreen<'TodoList'>)
 
   return (
     <ScreenFrame ground="surface">
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+      <AboveKeyboard>
         <TitleBar title={list?.title} onBack={navigation.goBack}>
           {list && (
             <RoundButton
@@ -65,7 +65,7 @@ export default function TodoList({ navigation, route }: InnerScreen<'TodoList'>)
         {list === null && trashing.isIdle && (
           <EmptyNotice icon="trash-can-outline" title={t('todos.listGone')} hint={t('todos.listGoneHint')} />
         )}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       {list && sheet === 'options' && (
         <MenuSheet
           title={list.title}

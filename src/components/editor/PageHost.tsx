@@ -44,6 +44,8 @@ export default memo(function PageHost({ page }: { page: PageLink }): ReactNode {
     const raiseKeyboard = (): void => {
       // tentap waits 100 ms on Android, and keys typed meanwhile would miss the page.
       if (Keyboard.isVisible()) return bridge.webviewRef.current?.requestFocus();
+      // React Native would ignore this focus after one that was refused, as happens under another screen.
+      keyboardRaiser.current?.blur();
       // Android raises its keyboard only for a native input, and then keeps it up as the page takes the focus.
       keyboardRaiser.current?.focus();
       bridge.focus(null);
@@ -60,6 +62,7 @@ export default memo(function PageHost({ page }: { page: PageLink }): ReactNode {
         textZoom={100}
         overScrollMode="never"
         allowsLinkPreview={false}
+        autoManageStatusBarEnabled={false}
         setSupportMultipleWindows={false}
         onShouldStartLoadWithRequest={isOwnPage}
         onContentProcessDidTerminate={() => page.restart()}
