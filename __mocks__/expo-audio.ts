@@ -8,6 +8,8 @@ export const RecordingPresets = { HIGH_QUALITY: { extension: '.m4a' } };
 
 export const audioSession = {
   mode: {} as Record<string, unknown>,
+  /** Other apps stay silent for as long as it is. */
+  isActive: false,
   recorder: undefined as AudioRecorder | undefined,
   /** The players that have not been released. */
   players: new Set<AudioPlayer>(),
@@ -20,6 +22,8 @@ export async function setAudioModeAsync(mode: Record<string, unknown>) {
   if (mode.allowsRecording && !mode.playsInSilentMode) throw new Error('Impossible audio mode');
   audioSession.mode = mode;
 }
+
+export const setIsAudioActiveAsync = async (isActive: boolean) => void (audioSession.isActive = isActive);
 
 class AudioRecorder extends EventEmitter {
   uri: string | null = null;
@@ -105,7 +109,11 @@ class AudioPlayer extends EventEmitter {
     setTimeout(() => audioSession.recorder?.isRecording && audioSession.recorder.pause(), 100).unref();
   }
 
-  play = () => this.report({ playing: true });
+  play() {
+    audioSession.isActive = true;
+    this.report({ playing: true });
+  }
+
   setPlaybackRate = (rate: number) => (this.playbackRate = rate);
   remove = () => undefined;
   release = () => audioSession.players.delete(this);

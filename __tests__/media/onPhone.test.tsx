@@ -204,6 +204,24 @@ describe('playing', () => {
     await until(() => sounding().length === 0);
   });
 
+  it("lets another app's music go on after a memo, unless a video takes over", async () => {
+    await openRecordings();
+    const endings = [
+      () => sounding()[0].report({ playing: false, didJustFinish: true }),
+      () => tapInPage('Pause'),
+      () => tapInPage('Play video'),
+    ];
+    const keptSilent = [];
+    for (const end of endings) {
+      await tapInPage('Play');
+      await until(() => sounding()[0]?.playing);
+      await end();
+      await until(() => audioSession.players.size === 0);
+      keptSilent.push(audioSession.isActive);
+    }
+    expect(keptSilent).toEqual([false, false, true]);
+  });
+
   it.each([
     ['Play', 0],
     ['Play video', 2],

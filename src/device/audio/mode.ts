@@ -1,4 +1,5 @@
-import { setAudioModeAsync } from 'expo-audio';
+import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 /** Every field is given each time, since one that is left out is reset. */
 export function setAudioMode(use: 'playing' | 'recording' | 'recordingInBackground'): Promise<void> {
@@ -10,4 +11,9 @@ export function setAudioMode(use: 'playing' | 'recording' | 'recordingInBackgrou
     shouldPlayInBackground: false,
     shouldRouteThroughEarpiece: false,
   });
+}
+
+/** Android does this by itself, and there the call would switch playing off. */
+export function letOtherAppsPlay(): void {
+  if (Platform.OS === 'ios') setIsAudioActiveAsync(false).catch(() => undefined);
 }

@@ -12,6 +12,8 @@ interface Playing extends Request {
   close?(): void;
   /** Whether sound has come since the last seek. Until then, silence does not mean that the system paused it. */
   hasSounded?: boolean;
+  /** Whether something else has taken the turn, and so still needs the audio session. */
+  isHandedOver?: boolean;
 }
 
 /** Plays the open note's audio blocks, one at a time. A paused block holds no player, only its position. */
@@ -48,13 +50,20 @@ export class MemoPlayer {
   }
 
   private async start(playing: Playing): Promise<void> {
-    takeSoundTurn(() => this.stop());
+    takeSoundTurn(() => {
+      playing.isHandedOver = true;
+      this.stop();
+    });
     this.playing = playing;
-    const { closePlayer, openPlayer, setAudioMode } = await import('../../device/audio');
+    const { closePlayer, letOtherAppsPlay, openPlayer, setAudioMode } = await import('../../device/audio');
     await setAudioMode('playing');
     const player = await openPlayer(await addressOfBlock(this.editing, playing.id));
     if (this.playing !== playing) return closePlayer(player);
-    Object.assign(playing, { player, close: () => closePlayer(player) });
+    playing.player = player;
+    playing.close = () => {
+      closePlayer(player);
+      if (!playing.isHandedOver) letOtherAppsPlay();
+    };
     player.addListener('playbackStatusUpdate', (status) => this.follow(playing, status));
     await this.seek(playing);
   }
