@@ -29,7 +29,7 @@ it("opens Android's dialog once, however often the form renders, and takes its a
 });
 
 it.each(['fa-IR', 'th-TH', 'ar-SA-u-ca-islamic'])(
-  'names the months of the grid, in its digits, on a phone set to %s',
+  'asks for the calendar and digits of the grid in the locale %s',
   (languageTag) => {
     jest.isolateModules(() => {
       jest.requireMock('expo-localization').getLocales.mockReturnValueOnce([{ languageTag }]);

@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 
-/** The phone's locale, with the calendar and digits of the app's own grid. They go in the tag, since iOS ignores the options. */
+/** The phone's locale, asking for the calendar and digits of the app's own grid. An iPhone keeps its own digits. */
 export function displayLocale(): string {
   return `${getLocales()[0].languageTag.split('-u-')[0]}-u-ca-gregory-nu-latn`;
 }
