@@ -1,6 +1,7 @@
 // Where iOS and Android differ, this takes the stricter of the two.
 import { EventEmitter } from 'expo';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { phoneDisk } from '../__tests__/support/phoneDisk';
 import { askFor, contentAt, fakeBytes, phoneMedia, requireGranted } from '../__tests__/support/phoneMedia';
 
@@ -16,6 +17,12 @@ export const audioSession = {
 };
 
 export const requestRecordingPermissionsAsync = () => askFor('microphone');
+
+/** The user agrees. */
+export async function requestNotificationPermissionsAsync() {
+  if (Platform.OS !== 'android') throw new Error('Only available on Android');
+  phoneMedia.allows.backgroundRecording = true;
+}
 
 /** A field that is left out is reset. */
 export async function setAudioModeAsync(mode: Record<string, unknown>) {

@@ -84,6 +84,19 @@ describe('a voice memo', () => {
     android.restore();
   });
 
+  it('can outlast a locked screen on a new Android phone, which first has to allow its notification', async () => {
+    const android = jest.replaceProperty(Platform, 'OS', 'android');
+    const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
+    phoneMedia.allows.backgroundRecording = false;
+    await addFromHome('Voice memo');
+    await screen.findByText('Recording');
+    expect(audioSession.mode.allowsBackgroundRecording).toBe(true);
+    await tap('Stop');
+    await until(() => inPage('[aria-label="Play"]')[0]);
+    android.restore();
+    version.mockRestore();
+  });
+
   it('acceptance check 4: microphone denied', async () => {
     phoneMedia.allows.microphone = false;
     await addFromHome('Voice memo');

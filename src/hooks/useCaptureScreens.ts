@@ -18,8 +18,10 @@ async function mayRecord(needsCamera: boolean): Promise<boolean> {
     const { mayFilm } = await import('../device/cameraAccess');
     if (!(await isPermitted('camera', mayFilm()))) return false;
   }
-  const { mayUseMicrophone } = await import('../device/audio');
-  return isPermitted('microphone', mayUseMicrophone());
+  const { askToRecordInBackground, mayUseMicrophone } = await import('../device/audio');
+  if (!(await isPermitted('microphone', mayUseMicrophone()))) return false;
+  if (!needsCamera) await askToRecordInBackground();
+  return true;
 }
 
 /** Opens a screen that makes something for a note. A recorder opens only once it has its permissions and room. */

@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit/math';
 import {
   RecordingPresets,
+  requestNotificationPermissionsAsync,
   requestRecordingPermissionsAsync,
   type AudioRecorder,
   type RecordingOptions,
@@ -32,6 +33,11 @@ const LEVELS_KEPT = 32;
 
 export const mayUseMicrophone = async (): Promise<boolean> =>
   (await requestRecordingPermissionsAsync()).granted;
+
+/** From version 13, Android records behind a locked screen only for an app that may show notifications. */
+export async function askToRecordInBackground(): Promise<void> {
+  if (Platform.OS === 'android' && Platform.Version >= 33) await requestNotificationPermissionsAsync();
+}
 
 interface RecordingState {
   phase: 'starting' | 'recording' | 'paused' | 'saving';
@@ -69,7 +75,7 @@ export class MemoRecording {
     const { recorder, state } = this;
     const poller = setInterval(() => this.isLive && this.supervise(), POLL_MS);
     try {
-      // Android records in the background only for an app that may show notifications.
+      // The user may have refused `askToRecordInBackground`.
       await this.prepare('recordingInBackground').catch(() => this.prepare('recording'));
       const preparedUri = recorder.uri;
       const { hasError, url } = await new Promise<RecordingStatus>((resolve) => {
