@@ -104,3 +104,36 @@ it('reports a stop that failed', async () => {
   memo.stop();
   await expect(result).rejects.toThrow('recordingFailed');
 });
+
+describe('a start that fails on Android', () => {
+  async function failureOf(recorder) {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await mayUseMicrophone();
+    const onFailure = jest.fn();
+    new MemoRecording(recorder).run().catch(onFailure);
+    await jest.advanceTimersByTimeAsync(10_000);
+    return onFailure.mock.lastCall?.[0].message;
+  }
+
+  it('ends with a message when the service never connects', async () => {
+    const recorder = new AudioModule.AudioRecorder();
+    jest
+      .spyOn(recorder, 'prepareToRecordAsync')
+      .mockReturnValueOnce(new Promise(() => undefined))
+      .mockRejectedValue(new Error('Already prepared'));
+    expect(await failureOf(recorder)).toBe('recordingFailed');
+  });
+
+  it("takes its notification back, which only a stop in the service's mode does", async () => {
+    const recorder = new AudioModule.AudioRecorder();
+    let isNotifying = false;
+    jest.spyOn(recorder, 'record').mockImplementation(() => {
+      isNotifying = true;
+      throw new Error('start failed');
+    });
+    jest.spyOn(recorder, 'stop').mockImplementation(async () => {
+      if (audioSession.mode.allowsBackgroundRecording) isNotifying = false;
+    });
+    expect([await failureOf(recorder), isNotifying]).toEqual(['recordingFailed', false]);
+  });
+});

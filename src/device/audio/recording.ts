@@ -1,4 +1,5 @@
 import { clamp } from 'es-toolkit/math';
+import { withTimeout } from 'es-toolkit/promise';
 import {
   RecordingPresets,
   requestNotificationPermissionsAsync,
@@ -24,6 +25,8 @@ export const MEMO_OPTIONS: RecordingOptions = {
   directory: 'document',
 };
 
+/** expo-audio can miss the answer of its Android service, and then waits for ever. */
+const SERVICE_PATIENCE_MS = 5000;
 const POLL_MS = 100;
 const POLLS_PER_STORAGE_CHECK = 50;
 /** Room to finish the file and save the note. */
@@ -75,8 +78,11 @@ export class MemoRecording {
     const { recorder, state } = this;
     const poller = setInterval(() => this.isLive && this.supervise(), POLL_MS);
     try {
+      const inBackground = (): Promise<void> => this.prepare('recordingInBackground');
+      const preparing =
+        Platform.OS === 'android' ? withTimeout(inBackground, SERVICE_PATIENCE_MS) : inBackground();
       // The user may have refused `askToRecordInBackground`.
-      await this.prepare('recordingInBackground').catch(() => this.prepare('recording'));
+      await preparing.catch(() => this.prepare('recording'));
       const preparedUri = recorder.uri;
       const { hasError, url } = await new Promise<RecordingStatus>((resolve) => {
         recorder.addListener('recordingStatusUpdate', (status) => status.isFinished && resolve(status));
@@ -89,6 +95,10 @@ export class MemoRecording {
       const unpolledMs = phase === 'recording' ? Date.now() - this.polledAt : 0;
       const durationMs = Math.min(Math.round(elapsedMs + unpolledMs), LIMITS.audioMs);
       return { uri, durationMs, mimeType: Platform.OS === 'web' ? 'audio/webm' : 'audio/mp4' };
+    } catch {
+      // Android's notification stays until the recorder is stopped.
+      recorder.stop().catch(() => undefined);
+      throw new Refusal('recordingFailed');
     } finally {
       clearInterval(poller);
       state.setState({ phase: 'saving' });
