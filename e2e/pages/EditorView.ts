@@ -1,7 +1,8 @@
 import { AnyView } from './AnyView';
 
 export class EditorView extends AnyView {
-  readonly frame = this.page.frameLocator('iframe[title="Editor"]');
+  /** Not found under a recorder or board, where the frame's own content would still pass for visible. */
+  readonly frame = this.page.locator('iframe[title="Editor"]').filter({ visible: true }).contentFrame();
   readonly body = this.frame.locator('.ProseMirror');
   readonly title = this.field('Title');
 
@@ -34,6 +35,8 @@ export class EditorView extends AnyView {
   }
 
   async leave() {
+    // The screen that is still in front may have a Back of its own.
+    await this.title.waitFor();
     await this.press('Back');
     await this.title.waitFor({ state: 'detached' });
   }

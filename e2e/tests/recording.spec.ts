@@ -92,8 +92,6 @@ test('a video is recorded, plays after a relaunch, and can be removed', async ({
   await media.recorded(3);
   await media.press('Stop');
   await expect(media.blocks).toContainText(/0:0[1-4]/);
-  // The block is in the note before the recorder, which has a Back of its own, has closed.
-  await media.title.waitFor();
   await media.leave();
 
   await home.launch();
