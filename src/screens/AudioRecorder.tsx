@@ -1,4 +1,3 @@
-import { useAudioRecorder } from 'expo-audio';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { LevelMeter } from '../components/media/LevelMeter';
 import { RecorderButton, RecorderButtons, UnkeptRecording } from '../components/media/RecorderParts';
 import { ScreenFrame, TitleBar } from '../components/ScreenFrame';
 import { MEMO_OPTIONS, MemoRecording } from '../device/audio';
+import { useMicrophone } from '../device/microphone';
 import { useTake } from '../hooks/useTake';
 import { clockOf } from '../model/media';
 import type { OuterScreen } from '../navigation/routes';
@@ -19,7 +19,7 @@ import { INTER } from '../theme/typography';
 export default function AudioRecorder({ route }: OuterScreen<'AudioRecorder'>): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const recorder = useAudioRecorder(MEMO_OPTIONS);
+  const recorder = useMicrophone(MEMO_OPTIONS);
   const [memo] = useState(() => new MemoRecording(recorder));
   const { phase, elapsedMs, levels } = useStore(memo.state);
   const { start, back, discard, unkept } = useTake(route.params, {

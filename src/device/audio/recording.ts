@@ -4,15 +4,14 @@ import {
   RecordingPresets,
   requestNotificationPermissionsAsync,
   requestRecordingPermissionsAsync,
-  type AudioRecorder,
   type RecordingOptions,
-  type RecordingStatus,
 } from 'expo-audio';
 import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { LIMITS } from '../../model/limits';
 import { Refusal } from '../../model/refusal';
 import { freeBytes } from '../files';
+import type { Microphone, MicrophoneNews } from '../microphone/contract';
 import { setAudioMode } from './mode';
 
 /** An hour takes 29 MB. */
@@ -67,7 +66,7 @@ export class MemoRecording {
   private polls = 0;
   private polledAt = 0;
 
-  constructor(private readonly recorder: AudioRecorder) {}
+  constructor(private readonly recorder: Microphone) {}
 
   get isLive(): boolean {
     return ['recording', 'paused'].includes(this.state.getState().phase);
@@ -84,7 +83,7 @@ export class MemoRecording {
       // The user may have refused `askToRecordInBackground`.
       await preparing.catch(() => this.prepare('recording'));
       const preparedUri = recorder.uri;
-      const { hasError, url } = await new Promise<RecordingStatus>((resolve) => {
+      const { hasError, url } = await new Promise<MicrophoneNews>((resolve) => {
         recorder.addListener('recordingStatusUpdate', (status) => status.isFinished && resolve(status));
         this.record();
       });
