@@ -7,6 +7,7 @@ import { listTodoItems } from '../src/db/todoItemTable';
 import { launchApp, loadedEditor, onPhoneNotebook, tap } from './support/app';
 import { remind, writeList, writeRemindedNote } from './support/planning';
 import { writeTextNote } from './support/textNote';
+import { setTimeZone } from './support/timeZone';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -33,6 +34,8 @@ async function pick(label: string, moment: Date) {
 beforeEach(reinstall);
 
 it('acceptance check 7: reminder fires', async () => {
+  // Elsewhere, two minutes from now can fall in an hour that the clocks repeat.
+  setTimeZone('UTC');
   await onPhoneNotebook((db) => writeTextNote(db, 'Dentist', 'Bring the card'));
   await launchApp();
   fireEvent.press(await screen.findByText('Dentist'));

@@ -36,11 +36,15 @@ export class HomeView extends AnyView {
     await this.rows.filter({ hasText: title }).first().waitFor();
   }
 
-  async holdAndChoose(row: string | Locator, action: string) {
+  async hold(row: string | Locator) {
     await (typeof row === 'string' ? this.row(row) : row).hover();
     await this.page.mouse.down();
     await this.page.getByRole('menu').waitFor();
     await this.page.mouse.up();
+  }
+
+  async holdAndChoose(row: string | Locator, action: string) {
+    await this.hold(row);
     await this.choose(action);
   }
 

@@ -7,6 +7,7 @@ import { trashNote } from '../../src/db/noteFiling';
 import { test as base, expect } from '../fixtures/media';
 import { SettingsView } from '../pages/SettingsView';
 import { inspect, PHONES } from '../support/inspection';
+import { watchSound } from '../support/devices';
 import { drawnPicture, mediaFiles } from '../support/media';
 import { fillDisk, putNotebook, truncateDatabase } from '../support/storage';
 
@@ -61,6 +62,7 @@ test('acceptance check 11: backup and restore', async ({ page, home, media, sett
   await home.row('Hills').click();
   expect(await media.shownPicture('Image')).toBe(320);
   await media.leave();
+  await watchSound(page);
   await home.row('Memo').click();
   await media.control('Play').click();
   await expect(media.blocks).toContainText(/0:0[12] \//);

@@ -12,7 +12,7 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 async function doubleTap(control: Locator, effect: () => Promise<unknown>) {
   const page = control.page();
   await control.hover();
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
   for (const tap of [1, 2]) {
     await page.mouse.down();
     await page.mouse.up();
@@ -50,7 +50,7 @@ test.describe('the second half of a double tap', () => {
       for (const title of 'ABCDEFGHIJKL') await writeTextNote(db, `Note ${title}`, 'Words');
     });
     await home.launch();
-    await home.row('Note L').click({ delay: 800 });
+    await home.hold('Note L');
     await doubleTap(page.getByRole('menuitem', { name: 'Delete' }), () => home.notice.waitFor());
     await expect(editor.title).toHaveCount(0);
     await expect(home.row('Note K')).toBeVisible();
