@@ -163,8 +163,6 @@ test('a browser killed during nonstop typing loses at most the last 2 s', async 
     await page.keyboard.press('x', { delay: 100 });
     await page.clock.runFor(100);
   }
-  // Real time for the last write on a slow machine. The page's clock stands still, so no further save comes due.
-  await page.waitForTimeout(3000);
   const killed = first.browser.waitForEvent('close');
   process.kill(-processInfo.find(({ type }) => type === 'browser')!.id, 'SIGKILL');
   await killed;
