@@ -35,16 +35,19 @@ export async function unpluggableDevices(page: Page) {
   return () => tracks.evaluate((opened) => opened.forEach((track) => track.stop()));
 }
 
-/** Keeps every frame from the browser's recorder, as a busy machine does at first. Returns a way to let them through. */
+/** Keeps a video's picture or a memo's sound from the recorder, as a busy machine does. Returns a way to let it through. */
 export async function holdBackFrames(page: Page) {
   const release = await page.evaluateHandle(() => {
     const { promise: released, resolve } = Promise.withResolvers<void>();
     window.MediaRecorder = class extends MediaRecorder {
       constructor(stream: MediaStream, options?: MediaRecorderOptions) {
-        const [track] = stream.getVideoTracks();
-        const held = new MediaStreamTrackGenerator({ kind: 'video' });
-        released.then(() => void new MediaStreamTrackProcessor({ track }).readable.pipeTo(held.writable));
-        super(new MediaStream([held, ...stream.getAudioTracks()]), options);
+        const [track, ...others] = [...stream.getVideoTracks(), ...stream.getAudioTracks()];
+        const held = new MediaStreamTrackGenerator({ kind: track.kind });
+        // The pipe breaks when the app closes the device.
+        released
+          .then(() => new MediaStreamTrackProcessor({ track }).readable.pipeTo(held.writable))
+          .catch(() => {});
+        super(new MediaStream([held, ...others]), options);
       }
     };
     return resolve;

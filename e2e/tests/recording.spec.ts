@@ -117,12 +117,39 @@ test('a video that is stopped before its first frame is encoded is kept', async 
   expect(await media.shownPicture('Video')).toBe(1280);
 });
 
+test('a memo that is stopped before its first sound is encoded is kept', async ({ page, home, media }) => {
+  const letFramesThrough = await holdBackFrames(page);
+  await home.add('Voice memo');
+  await media.press('Stop');
+  await letFramesThrough();
+  const sound = await watchSound(page);
+  await media.control('Play').click();
+  await expect(async () => expect(await sound()).toMatchObject({ fromSecond: 0 })).toPass();
+});
+
+test("a memo's length adds up its parts, and leaves out its pauses", async ({ page, home, media }) => {
+  await page.clock.install();
+  await home.launch();
+  await home.add('Voice memo');
+  for (const [wait, button] of [
+    ['01:00', 'Pause'],
+    ['10:00', 'Resume'],
+    ['02:00', 'Pause'],
+  ]) {
+    await expect(media.button(button)).toBeEnabled();
+    await page.clock.fastForward(wait);
+    await media.press(button);
+  }
+  await media.press('Stop');
+  await expect(media.blocks).toContainText(/^3:\d\d/);
+});
+
 for (const [recording, choice, before, after] of [
   ['a memo', 'Voice memo'],
   ['a paused memo', 'Voice memo', '', 'Pause'],
   ['a video', 'Video', 'Record'],
 ]) {
-  test(`${recording} is kept when its device is unplugged`, async ({ page, home, media }) => {
+  test(`${recording} is kept when all that it records from is unplugged`, async ({ page, home, media }) => {
     const unplug = await unpluggableDevices(page);
     await home.add(choice);
     if (before) await media.press(before);

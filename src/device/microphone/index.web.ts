@@ -1,12 +1,14 @@
 import { meanBy } from 'es-toolkit/math';
 import type { RecordingOptions } from 'expo-audio';
 import { useState } from 'react';
+import { patientStopOf } from '../patientStop.web';
 import type { Microphone, MicrophoneNews, MicrophoneState, UseMicrophone } from './contract';
 
 /** expo-audio's own browser recorder drops its sound, and never ends, when the microphone is unplugged. */
 class BrowserMicrophone implements Microphone {
   readonly uri = null;
   private recorder: MediaRecorder | undefined;
+  private stopRecorder: (() => void) | undefined;
   private analyser: AnalyserNode | undefined;
   private listener: ((news: MicrophoneNews) => void) | undefined;
   private earlierMs = 0;
@@ -24,7 +26,9 @@ class BrowserMicrophone implements Microphone {
       audioBitsPerSecond: bitRate,
       mimeType: MediaRecorder.isTypeSupported(mimeType) ? mimeType : '',
     });
+    this.stopRecorder = patientStopOf(this.recorder);
     const context = new AudioContext();
+    void context.resume();
     this.analyser = context.createAnalyser();
     context.createMediaStreamSource(stream).connect(this.analyser);
     // Comes once, whatever has ended the recording.
@@ -51,7 +55,7 @@ class BrowserMicrophone implements Microphone {
   }
 
   async stop(): Promise<void> {
-    this.recorder?.stop();
+    this.stopRecorder?.();
   }
 
   getStatus(): MicrophoneState {

@@ -1,5 +1,5 @@
-import { delay } from 'es-toolkit/promise';
 import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { patientStopOf } from '../../../device/patientStop.web';
 import { VIDEO_BITS_PER_SECOND, type Camcorder, type ViewfinderProps } from './contract';
 
 const AT_MOST_720P: MediaStreamConstraints = {
@@ -7,8 +7,6 @@ const AT_MOST_720P: MediaStreamConstraints = {
   video: { facingMode: 'environment', width: { ideal: 1280, max: 1280 }, height: { ideal: 720, max: 720 } },
 };
 const CHUNK_MS = 1000;
-/** How long Stop may wait for the first frame to be encoded, without which the browser keeps nothing. */
-const FIRST_FRAME_PATIENCE_MS = 10_000;
 const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
 
 const close = (stream: MediaStream): void => stream.getTracks().forEach((track) => track.stop());
@@ -35,7 +33,7 @@ function film(recorder: MediaRecorder, ms: number, bytes: number): ReturnType<Ca
 /** In a browser expo-camera cannot record, so this uses the browser's own recorder. */
 export function Viewfinder({ ref, onReady, onFailure }: ViewfinderProps): ReactNode {
   const video = useRef<HTMLVideoElement>(null);
-  const started = useRef<Promise<MediaRecorder>>(undefined);
+  const stop = useRef<() => void>(undefined);
 
   useEffect(() => {
     const picture = video.current as HTMLVideoElement;
@@ -51,11 +49,10 @@ export function Viewfinder({ ref, onReady, onFailure }: ViewfinderProps): ReactN
     async record({ ms, bytes }) {
       const stream = video.current?.srcObject as MediaStream;
       const recorder = new MediaRecorder(stream, { videoBitsPerSecond: VIDEO_BITS_PER_SECOND });
-      const firstFrame = new Promise((resolve) => (recorder.onstart = resolve));
-      started.current = Promise.race([firstFrame, delay(FIRST_FRAME_PATIENCE_MS)]).then(() => recorder);
+      stop.current = patientStopOf(recorder);
       return film(recorder, ms, bytes);
     },
-    stop: () => void started.current?.then((recorder) => recorder.stop()),
+    stop: () => stop.current?.(),
   }));
 
   return (
