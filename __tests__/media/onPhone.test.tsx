@@ -61,9 +61,9 @@ describe('a voice memo', () => {
     await addFromHome('Voice memo');
     await screen.findByText('Recording');
     audioSession.recorder.startedAt = Date.now() - 5000;
-    await tap('Stop');
+    fireEvent.press(screen.getByLabelText('Stop'));
     await tapInPage('Play');
-    expect(inPage('.media')[0].textContent).toMatch(/0:0[5-9]/);
+    expect(inPage('.media')[0].textContent).toMatch(/0:0[56]/);
     await until(() => [...audioSession.players][0]?.playing);
     expect(await rows()).toMatchObject([
       { kind: 'audio', mimeType: 'audio/mp4', localUri: storedFiles()[0] },

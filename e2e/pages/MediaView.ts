@@ -40,6 +40,15 @@ export class MediaView extends EditorView {
     );
   }
 
+  /** Stops from inside the page, where a slow machine adds no round trips to the recording's length. */
+  stopAt(seconds: number) {
+    return this.button('Stop').evaluate(async (stop: HTMLElement, least) => {
+      while (Number(document.querySelector('[role=timer]')?.textContent?.slice(2, 4)) < least)
+        await new Promise((resolve) => setTimeout(resolve, 20));
+      stop.click();
+    }, seconds);
+  }
+
   /** Draws a line between two spots, given in fractions of the sheet. */
   async stroke(from: Spot, to: Spot) {
     const { x, y, width, height } = (await this.canvas.boundingBox())!;

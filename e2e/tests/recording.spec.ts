@@ -10,20 +10,15 @@ test('acceptance check 3: audio recording', async ({ page, home, media }) => {
   await media.type('Interview');
   await media.insert('Audio recording');
   await page.waitForFunction(() => Number(document.querySelector('[role=meter]')?.ariaValueNow) > 0);
-  const pause = async () => {
-    await media.press('Pause');
-    await media.button('Resume').waitFor();
-    await page.waitForTimeout(300);
-    return media.timer.innerText();
-  };
-  const pausedAt = await pause();
+  await media.press('Pause');
+  await media.button('Resume').waitFor();
+  await page.waitForTimeout(300);
+  const pausedAt = await media.timer.innerText();
   await page.waitForTimeout(1100);
   await expect(media.timer).toHaveText(pausedAt);
   await media.press('Resume');
-  await media.recorded(5);
-  const length = await pause();
-  await media.press('Stop');
-  await expect(media.blocks).toContainText(length);
+  await media.stopAt(5);
+  await expect(media.blocks).toContainText(/0:0[56]/);
 
   await media.leave();
   await home.launch();
@@ -82,9 +77,8 @@ test('a recording outlasts a full disk, and only Discard loses one', async ({ pa
 test('a video is recorded, plays after a relaunch, and can be removed', async ({ page, home, media }) => {
   await home.add('Video');
   await media.press('Record');
-  await media.recorded(3);
-  await media.press('Stop');
-  await expect(media.blocks).toContainText(SOME_SECONDS);
+  await media.stopAt(3);
+  await expect(media.blocks).toContainText(/0:0[1-4]/);
   await media.leave();
 
   await home.launch();
